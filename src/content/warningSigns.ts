@@ -1,0 +1,90 @@
+export interface WarningSignGroup {
+  /** 'emergency': call the local emergency number. 'urgent': call the midwife or doctor. */
+  urgency: 'emergency' | 'urgent';
+  title: string;
+  signs: string[];
+  /** False if the group also applies after a birth or a loss. */
+  isPregnancyOnly: boolean;
+}
+
+/** In display order. The first group is the only one with urgency 'emergency'. */
+export const WARNING_SIGN_GROUPS: WarningSignGroup[] = [
+  {
+    urgency: 'emergency',
+    title: 'Emergencies',
+    signs: [
+      'Heavy bleeding',
+      'Chest pain',
+      'Trouble breathing',
+      'A seizure',
+      'Constant, sharp pain',
+      'Feeling about to harm yourself or someone else',
+    ],
+    isPregnancyOnly: false,
+  },
+  {
+    urgency: 'urgent',
+    title: 'Your baby’s movements',
+    signs: [
+      'Movements that slow down or stop',
+      'Any change from the usual pattern, whatever the count',
+      'Fewer than 10 movements in 2 hours, from 28 weeks',
+      'No movements felt by 24 weeks',
+    ],
+    isPregnancyOnly: true,
+  },
+  {
+    urgency: 'urgent',
+    title: 'Bleeding and pain',
+    signs: [
+      'Bleeding or fluid leaking from your vagina',
+      'Belly pain that is severe or won’t go away',
+      'Low belly pain on one side, especially at 4 to 12 weeks',
+      'Pain at the tip of your shoulder',
+      'A headache that lasts or gets worse',
+      'A swollen, red or painful leg',
+      'Pain when you pee',
+    ],
+    isPregnancyOnly: false,
+  },
+  {
+    urgency: 'urgent',
+    title: 'Signs of labor',
+    signs: [
+      'You think labor may be starting, in any week',
+      'Your water breaks',
+      'Before 37 weeks: repeated tightenings or cramps',
+      'Before 37 weeks: pelvic pressure, a dull backache or watery discharge',
+      'Tightenings that are painful or regular',
+      'Contractions 5 minutes apart or closer, or 7 if you have given birth before',
+      'A contraction lasting more than 2 minutes',
+      'Six or more contractions in 10 minutes',
+    ],
+    isPregnancyOnly: true,
+  },
+  {
+    urgency: 'urgent',
+    title: 'Feeling unwell',
+    signs: [
+      'A fever of 100.4 °F (38 °C) or higher',
+      'Changes in your vision',
+      'A puffy or badly swollen face or hands',
+      'Dizziness or fainting',
+      'A racing heart',
+      'Severe vomiting',
+      'Extreme exhaustion',
+      'Itchy palms or soles',
+    ],
+    isPregnancyOnly: false,
+  },
+  {
+    urgency: 'urgent',
+    title: 'Thoughts and mood',
+    signs: [
+      'Thoughts of harming yourself',
+      'Thoughts of harming a baby or anyone else',
+      'Low mood or anxiety that feels like too much',
+    ],
+    isPregnancyOnly: false,
+  },
+];
