@@ -1,0 +1,35 @@
+import { format } from 'node:util';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+// Jest has no layout engine. The list is as wide as the mocked window.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 750, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 750, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 750, height: 90 }),
+}));
+
+let consoleMessages = [];
+
+beforeEach(() => {
+  globalThis.setProcessTimeZone('UTC');
+  consoleMessages = [];
+  for (const method of ['warn', 'error']) {
+    jest
+      .spyOn(console, method)
+      .mockImplementation((...values) => consoleMessages.push(format(...values)));
+  }
+});
+
+// A warning or an error on the console fails the test that caused it.
+afterEach(() => {
+  expect(consoleMessages).toEqual([]);
+});
