@@ -39,7 +39,7 @@ export interface ProgressSnapshot extends BaseSnapshot {
   shortTrimesterText: string;
   /** "23w 4d" */
   ageText: string;
-  /** From "Due today" to "Due date passed · 27 days over" in length. */
+  /** "115 days to go". Has two lines after the due date: "Due date passed", "6 days over". */
   countdownText: string;
   /** "Due Oct 8" */
   dueDateText: string;
@@ -61,7 +61,10 @@ export interface MessageSnapshot extends BaseSnapshot, Message {
 /** One day's content. It holds no null, which the iOS timeline storage cannot serialize. */
 export type WidgetSnapshot = ProgressSnapshot | MessageSnapshot;
 
-function getMessageSnapshot(source: WidgetSource, message: Message): MessageSnapshot {
+function getMessageSnapshot(
+  source: Pick<WidgetSource, 'theme' | 'currentDate'>,
+  message: Message,
+): MessageSnapshot {
   return {
     type: 'message',
     theme: source.theme,
@@ -77,6 +80,14 @@ export function getDueDateSnapshot(source: WidgetSource, dueDate: CalendarDate):
   return getMessageSnapshot(source, { icon: 'calendar', title: 'Due date', detail });
 }
 
+/** For a failed storage read, after which it is unknown whether dates are set. */
+export function getUnavailableSnapshot(currentDate: CalendarDate): MessageSnapshot {
+  return getMessageSnapshot(
+    { theme: 'system', currentDate },
+    { icon: 'moon', title: 'Open Tenmoon' },
+  );
+}
+
 function getBirthSnapshot(source: WidgetSource, birthDate: CalendarDate): MessageSnapshot {
   const detail = createDateFormatter(source.locale, source.timeZone).formatDate(birthDate);
   return getMessageSnapshot(source, { icon: 'moon', title: 'Born', detail });
@@ -86,12 +97,12 @@ function getTrackingSnapshot(source: WidgetSource, dueDate: CalendarDate): Widge
   const { age, daysToGo, percent, trimester } = getPregnancyProgress(dueDate, source.currentDate);
   if (!age) return getDueDateSnapshot(source, dueDate);
   const { formatMonthDay } = createDateFormatter(source.locale, source.timeZone);
-  const countdownText = formatCountdown(daysToGo);
+  const countdownParts = formatCountdown(daysToGo).split(' · ');
   return {
     type: 'progress',
     theme: source.theme,
     computedOn: source.currentDate,
-    spokenLabel: `${formatSpokenAge(age)}. ${countdownText.replace(' · ', ', ')}.`,
+    spokenLabel: `${formatSpokenAge(age)}. ${countdownParts.join(', ')}.`,
     ...age,
     daysToGo,
     dueDate,
@@ -99,7 +110,7 @@ function getTrackingSnapshot(source: WidgetSource, dueDate: CalendarDate): Widge
     trimesterText: TRIMESTER_NAMES[trimester],
     shortTrimesterText: `Trimester ${trimester}`,
     ageText: formatAge(age),
-    countdownText,
+    countdownText: countdownParts.join('\n'),
     dueDateText: `Due ${formatMonthDay(dueDate)}`,
     percentText: `${percent}%`,
   };
