@@ -24,6 +24,12 @@ const IMAGE_SETS: ImageSet[] = [
     sizePx: 1024,
     options: { compressionLevel: 9 },
   },
+  {
+    outputDirectory: 'assets/widget',
+    format: 'png',
+    sizePx: 600,
+    options: { compressionLevel: 9, palette: true },
+  },
 ];
 
 // A 512-unit canvas rasterizes to 1,536 px at this density, so every output is downsampled.
