@@ -1,0 +1,26 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from 'src/theme/metrics';
+import { useScreenSize } from 'src/theme/useScreenSize';
+
+interface ColumnsProps {
+  gap?: number;
+  children: ReactNode;
+}
+
+/** Equal columns that stack at large text sizes. */
+export function Columns({ gap = SPACING.md, children }: ColumnsProps): ReactNode {
+  const { hasLargeText } = useScreenSize();
+  if (hasLargeText) return <View style={{ gap }}>{children}</View>;
+  return (
+    <View style={[styles.row, { gap }]}>
+      {Children.map(children, child => child && <View style={styles.column}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

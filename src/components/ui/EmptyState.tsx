@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RADIUS, SPACING } from 'src/theme/metrics';
+import { useScreenSize } from 'src/theme/useScreenSize';
+import { createStyleHook } from 'src/theme/useTheme';
+
+import { Illustration } from './Illustration';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  image: number;
+  title: string;
+  text: string;
+  /** The next step. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ image, title, text, children }: EmptyStateProps): ReactNode {
+  const styles = useStyles();
+  const { isShort } = useScreenSize();
+  return (
+    <View style={styles.container}>
+      <View style={styles.disc}>
+        <Illustration source={image} size={isShort ? 96 : 148} />
+      </View>
+      <View style={styles.texts}>
+        <Text role="heading" variant="titleSmall" align="center">
+          {title}
+        </Text>
+        <Text color="secondaryText" align="center">
+          {text}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingVertical: SPACING.lg,
+  },
+  disc: {
+    alignSelf: 'center',
+    padding: SPACING.lg,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.secondaryContainer,
+  },
+  texts: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
+}));
