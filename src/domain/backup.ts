@@ -4,6 +4,7 @@ import { instantSchema, type Instant } from './instant';
 import { parseJson } from './json';
 import { findRunningSession } from './kicks';
 import {
+  dropOrphanedKicks,
   exceedsStorageLimit,
   FORMAT_VERSION,
   RECORD_NAMES,
@@ -24,7 +25,6 @@ function areRecordsConsistent({ kickSessions, kicks, contractions }: Records): b
   return (
     [kickSessions, kicks, contractions].every(hasUniqueIds) &&
     kickSessions.every(session => session.state === 'finished' || session === runningSession) &&
-    kicks.every(kick => kick.sessionId === runningSession?.id) &&
     contractions.filter(contraction => contraction.endedAt === null).length <= 1
   );
 }
@@ -34,7 +34,7 @@ const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.unk
 const backupSchema = headerSchema.extend({
   version: z.literal(FORMAT_VERSION),
   exportedAt: instantSchema,
-  records: recordsSchema.refine(areRecordsConsistent),
+  records: recordsSchema.refine(areRecordsConsistent).transform(dropOrphanedKicks),
 });
 
 export type Backup = z.infer<typeof backupSchema>;

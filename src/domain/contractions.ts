@@ -49,9 +49,10 @@ export function getLastHourContractions(
   contractions: ContractionWithInterval[],
   now: Instant,
 ): ContractionWithInterval[] {
-  return contractions.filter(
-    ({ endedAt }) => getElapsedMs(endedAt ?? now, now) <= millisecondsInHour,
+  const endIndex = contractions.findIndex(
+    ({ endedAt }) => getElapsedMs(endedAt ?? now, now) > millisecondsInHour,
   );
+  return endIndex === -1 ? contractions : contractions.slice(0, endIndex);
 }
 
 export function getIntervalsMs(contractions: ContractionWithInterval[]): number[] {

@@ -31,7 +31,7 @@ const formatShortWeekday = createEnglishFormat({ weekday: 'short' });
 const formatLongWeekday = createEnglishFormat({ weekday: 'long' });
 
 function getFirstDateField(locale: string): string | undefined {
-  return new Intl.DateTimeFormat(locale, { year: 'numeric', month: 'numeric', day: 'numeric' })
+  return new Intl.DateTimeFormat(locale, { year: 'numeric', month: 'long', day: 'numeric' })
     .formatToParts(new Date(0))
     .find(part => ['year', 'month', 'day'].includes(part.type))?.type;
 }

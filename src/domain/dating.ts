@@ -36,8 +36,6 @@ export const datingInputSchema = z.object({
 export type DatingInput = z.infer<typeof datingInputSchema>;
 export type DatingMethod = DatingInput['method'];
 
-export const DATING_METHODS = datingInputSchema.shape.method.options;
-
 export function isDatingInputComplete(input: DatingInput): boolean {
   return input.method !== 'ultrasound' || (input.scanWeeks !== null && input.scanDays !== null);
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 
 import { parseJson } from './json';
-import { findRunningSession } from './kicks';
 import {
+  dropOrphanedKicks,
   EMPTY_RECORDS,
   FORMAT_VERSION,
   recordsSchema,
@@ -48,17 +48,13 @@ export function parseStoredRecords(storedTexts: Map<RecordName, string>): Stored
   }
 
   const { shape } = recordsSchema;
-  const kickSessions = parseList('kickSessions', shape.kickSessions.element);
-  const runningSessionId = findRunningSession(kickSessions)?.id;
-  const records: Records = {
-    kickSessions,
-    kicks: parseList('kicks', shape.kicks.element).filter(
-      kick => kick.sessionId === runningSessionId,
-    ),
+  const records = dropOrphanedKicks({
+    kickSessions: parseList('kickSessions', shape.kickSessions.element),
+    kicks: parseList('kicks', shape.kicks.element),
     contractions: parseList('contractions', shape.contractions.element),
     contact: parseRecord('contact', shape.contact),
     pregnancy: parseRecord('pregnancy', shape.pregnancy),
     settings: parseRecord('settings', shape.settings) ?? EMPTY_RECORDS.settings,
-  };
+  });
   return { records, corruptRecordNames: [...corruptRecordNames] };
 }

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import { contactSchema } from './contact';
 import { contractionSchema } from './contractions';
-import { kickSchema, kickSessionSchema } from './kicks';
+import { findRunningSession, kickSchema, kickSessionSchema } from './kicks';
 import { pregnancySchema } from './pregnancy';
 import { DEFAULT_SETTINGS, settingsSchema } from './settings';
 
@@ -42,8 +42,18 @@ export const EMPTY_RECORDS: Records = {
   settings: DEFAULT_SETTINGS,
 };
 
+/** Kicks outlive their session when the app stops between the two writes of Finish. */
+export function dropOrphanedKicks(records: Records): Records {
+  const runningSessionId = findRunningSession(records.kickSessions)?.id;
+  return { ...records, kicks: records.kicks.filter(kick => kick.sessionId === runningSessionId) };
+}
+
 export function isRecordEmpty(record: Records[RecordName]): boolean {
   return record === null || (Array.isArray(record) && record.length === 0);
+}
+
+export function hasUserData(records: Records): boolean {
+  return RECORD_NAMES.some(name => name !== 'settings' && !isRecordEmpty(records[name]));
 }
 
 export function serializeRecord(record: Records[RecordName]): string {

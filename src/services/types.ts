@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { CalendarDate } from 'src/domain/calendarDate';
 import type { Instant } from 'src/domain/instant';
+import type { ThemePreference } from 'src/domain/settings';
 import type { WidgetSource } from 'src/widget/snapshot';
 
 export interface KeyValueStorage {
@@ -76,6 +77,8 @@ export interface Services {
   playHaptic(): Promise<void>;
   /** The screen stays awake while any tag is active. */
   setKeepAwake(tag: string, isActive: boolean): Promise<void>;
+  /** Makes system dialogs, pickers and the keyboard follow theme. */
+  setSystemTheme(theme: ThemePreference): void;
   /** Rejects when no app handles url. */
   openUrl(url: string): Promise<void>;
   /** Writes to the device's local log. */

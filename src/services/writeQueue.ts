@@ -8,6 +8,7 @@ export interface WriteQueue {
   flushRecords(names: RecordName[]): Promise<void>;
   /** Runs task after the queued writes and before any later one. */
   enqueueTask(task: () => Promise<void>): Promise<void>;
+  cancelWrite(name: RecordName): void;
 }
 
 export function createWriteQueue(writeRecord: (name: RecordName) => Promise<void>): WriteQueue {
@@ -35,6 +36,7 @@ export function createWriteQueue(writeRecord: (name: RecordName) => Promise<void
 
   return {
     enqueueTask,
+    cancelWrite: name => void dirtyNames.delete(name),
     flushRecords(names) {
       names.forEach(name => dirtyNames.add(name));
       return enqueueTask(writeDirtyRecords);
