@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Moon from 'lucide-react-native/icons/moon';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+
+import { ListGroup } from 'src/components/ui/ListGroup';
+import { ListRow } from 'src/components/ui/ListRow';
+import { useActions, useServices, useStoreState } from 'src/hooks/useAppStore';
+import { useDateFormatter } from 'src/hooks/useDateFormatter';
+
+export function TrackingSettings(): ReactNode {
+  const navigation = useNavigation();
+  const { resumeTracking } = useActions();
+  const { dialogs } = useServices();
+  const { formatDate } = useDateFormatter();
+  const pregnancy = useStoreState(state => state.pregnancy);
+
+  // After a loss, a stray tap must not bring back the weeks and the countdown.
+  async function confirmResume(): Promise<void> {
+    const isConfirmed = await dialogs.confirmAction({
+      title: 'Track this pregnancy again?',
+      message: 'Tenmoon and its widget will show your weeks, sizes and countdown.',
+      confirmLabel: 'Resume',
+    });
+    if (isConfirmed) resumeTracking();
+  }
+
+  if (!pregnancy) return null;
+  const { outcome } = pregnancy;
+  if (!outcome) {
+    return (
+      <ListGroup label="Tracking">
+        <ListRow
+          icon={Sunrise}
+          tone="warning"
+          title="Baby is here"
+          subtitle="Add the birth date"
+          onPress={() => navigation.navigate('Birth')}
+        />
+        <ListRow
+          icon={Moon}
+          tone="secondary"
+          title="Stop tracking"
+          subtitle="At any time, for any reason"
+          onPress={() => navigation.navigate('StopTracking')}
+        />
+      </ListGroup>
+    );
+  }
+  return (
+    <ListGroup label="Tracking">
+      {outcome.type === 'birth' && (
+        <ListRow
+          icon={Sunrise}
+          tone="warning"
+          title="Edit birth date"
+          subtitle={formatDate(outcome.birthDate)}
+          onPress={() => navigation.navigate('Birth')}
+        />
+      )}
+      <ListRow
+        icon={Undo2}
+        tone="secondary"
+        title={outcome.type === 'birth' ? 'Undo “Baby is here”' : 'Resume tracking'}
+        subtitle="Go back to your saved dates"
+        onPress={confirmResume}
+      />
+      <ListRow
+        icon={CalendarPlus}
+        tone="tertiary"
+        title="Start a new pregnancy"
+        subtitle="If and when you want to"
+        onPress={() => navigation.navigate('DatingMethod')}
+      />
+    </ListGroup>
+  );
+}
