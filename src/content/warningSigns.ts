@@ -1,29 +1,23 @@
-export interface WarningSignGroup {
-  /** 'emergency': call the local emergency number. 'urgent': call the midwife or doctor. */
-  urgency: 'emergency' | 'urgent';
+interface WarningSignGroup {
   title: string;
   signs: string[];
   /** False if the group also applies after a birth or a loss. */
   isPregnancyOnly: boolean;
 }
 
-/** In display order. The first group is the only one with urgency 'emergency'. */
-export const WARNING_SIGN_GROUPS: WarningSignGroup[] = [
+/** Reasons to call the local emergency number. */
+export const EMERGENCY_SIGNS = [
+  'Heavy bleeding',
+  'Chest pain',
+  'Trouble breathing',
+  'A seizure',
+  'Constant, sharp pain',
+  'Feeling about to harm yourself or someone else',
+];
+
+/** Reasons to call the midwife or doctor, in display order. */
+export const URGENT_SIGN_GROUPS: WarningSignGroup[] = [
   {
-    urgency: 'emergency',
-    title: 'Emergencies',
-    signs: [
-      'Heavy bleeding',
-      'Chest pain',
-      'Trouble breathing',
-      'A seizure',
-      'Constant, sharp pain',
-      'Feeling about to harm yourself or someone else',
-    ],
-    isPregnancyOnly: false,
-  },
-  {
-    urgency: 'urgent',
     title: 'Your baby’s movements',
     signs: [
       'Movements that slow down or stop',
@@ -34,7 +28,6 @@ export const WARNING_SIGN_GROUPS: WarningSignGroup[] = [
     isPregnancyOnly: true,
   },
   {
-    urgency: 'urgent',
     title: 'Bleeding and pain',
     signs: [
       'Bleeding or fluid leaking from your vagina',
@@ -48,7 +41,6 @@ export const WARNING_SIGN_GROUPS: WarningSignGroup[] = [
     isPregnancyOnly: false,
   },
   {
-    urgency: 'urgent',
     title: 'Signs of labor',
     signs: [
       'You think labor may be starting, in any week',
@@ -63,7 +55,6 @@ export const WARNING_SIGN_GROUPS: WarningSignGroup[] = [
     isPregnancyOnly: true,
   },
   {
-    urgency: 'urgent',
     title: 'Feeling unwell',
     signs: [
       'A fever of 100.4 °F (38 °C) or higher',
@@ -78,7 +69,6 @@ export const WARNING_SIGN_GROUPS: WarningSignGroup[] = [
     isPregnancyOnly: false,
   },
   {
-    urgency: 'urgent',
     title: 'Thoughts and mood',
     signs: [
       'Thoughts of harming yourself',

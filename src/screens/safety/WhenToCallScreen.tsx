@@ -1,0 +1,90 @@
+import Phone from 'lucide-react-native/icons/phone';
+import Siren from 'lucide-react-native/icons/siren';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BulletList } from 'src/components/ui/BulletList';
+import { Card } from 'src/components/ui/Card';
+import { Icon } from 'src/components/ui/Icon';
+import type { IconTileProps } from 'src/components/ui/IconTile';
+import { ListGroup } from 'src/components/ui/ListGroup';
+import { SectionLabel } from 'src/components/ui/SectionLabel';
+import { Text } from 'src/components/ui/Text';
+import { EMERGENCY_SIGNS, URGENT_SIGN_GROUPS } from 'src/content/warningSigns';
+import { useHasPregnancyEnded } from 'src/hooks/usePregnancy';
+import { CallButton } from 'src/screens/shared/CallButton';
+import { ContractionTimerRow } from 'src/screens/shared/ContractionTimerRow';
+import { Screen } from 'src/screens/shared/Screen';
+import { ScrollContent } from 'src/screens/shared/ScrollContent';
+import { StackHeader } from 'src/screens/shared/StackHeader';
+import { SPACING } from 'src/theme/metrics';
+
+interface InstructionProps extends IconTileProps {
+  title: string;
+  text: string;
+  children: ReactNode;
+}
+
+// Stopped tracking does not imply that the pregnancy ended, so these groups move last and stay.
+const GROUPS_AFTER_PREGNANCY = [
+  ...URGENT_SIGN_GROUPS.filter(group => !group.isPregnancyOnly),
+  {
+    title: 'If you are pregnant',
+    signs: URGENT_SIGN_GROUPS.filter(group => group.isPregnancyOnly).flatMap(group => group.signs),
+  },
+];
+
+function Instruction({ icon, tone, title, text, children }: InstructionProps): ReactNode {
+  return (
+    <Card tone={tone}>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="heading" color={tone} style={styles.title}>
+          {title}
+        </Text>
+        <Icon icon={icon} color={tone} size={26} />
+      </View>
+      <Text variant="captionMedium" color={tone}>
+        {text}
+      </Text>
+      {children}
+    </Card>
+  );
+}
+
+export function WhenToCallScreen(): ReactNode {
+  const groups = useHasPregnancyEnded() ? GROUPS_AFTER_PREGNANCY : URGENT_SIGN_GROUPS;
+  return (
+    <Screen header={<StackHeader title="When to call" />}>
+      <ScrollContent>
+        <Instruction
+          icon={Siren}
+          tone="error"
+          title="Call your local emergency number now"
+          text="That is 911 in the US and 999 in the UK. Call for:">
+          <BulletList items={EMERGENCY_SIGNS} tone="error" />
+        </Instruction>
+        <Instruction
+          icon={Phone}
+          tone="warning"
+          title="Call your midwife or doctor now, day or night"
+          text="Call for any sign below. This list is not complete, so call about anything else that worries you too.">
+          <CallButton tone="warning" isProminent />
+        </Instruction>
+        {groups.map(({ title, signs }) => (
+          <Card key={title}>
+            <SectionLabel label={title} />
+            <BulletList items={signs} />
+          </Card>
+        ))}
+        <ListGroup>
+          <ContractionTimerRow />
+        </ListGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', gap: SPACING.md },
+  title: { flex: 1 },
+});
