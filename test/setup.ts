@@ -1,5 +1,7 @@
 import { format } from 'node:util';
 
+import { AppState, DeviceEventEmitter, Linking } from 'react-native';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
@@ -16,6 +18,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 750, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 750, height: 90 }),
 }));
+
+// The preset's mocks never emit. test/userActions.ts emits these events.
+AppState.addEventListener.mockImplementation((type, listener) =>
+  DeviceEventEmitter.addListener(`AppState.${type}`, listener),
+);
+Linking.addEventListener.mockImplementation((type, listener) =>
+  DeviceEventEmitter.addListener(`Linking.${type}`, listener),
+);
 
 let consoleMessages = [];
 
