@@ -1,12 +1,9 @@
-import { createPregnancy, type Pregnancy } from 'src/domain/pregnancy';
+import { buildPregnancy } from 'dev/samples/sampleRecords';
+import type { Pregnancy } from 'src/domain/pregnancy';
 import type { WidgetSource } from 'src/widget/snapshot';
 
 /** Due on 2026-10-08. */
-export const TRACKED_PREGNANCY = createPregnancy(
-  { method: 'lmp', inputDate: '2026-01-01', cycleLengthDays: 28, scanWeeks: null, scanDays: null },
-  'pregnancy-1',
-  '2026-02-01T12:00:00.000Z',
-);
+export const TRACKED_PREGNANCY = buildPregnancy('2026-01-01');
 
 export const BORN_PREGNANCY: Pregnancy = {
   ...TRACKED_PREGNANCY,
