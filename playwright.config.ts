@@ -33,5 +33,5 @@ export default defineConfig({
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
   ],
-  webServer: { command: `npx expo serve dev --port ${PORT}`, port: PORT },
+  webServer: { command: `sirv dev/dist --dev --quiet --port ${PORT}`, port: PORT },
 });
