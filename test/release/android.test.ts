@@ -1,6 +1,8 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { XML } from 'expo/config-plugins';
+
 import { COLORS } from 'src/theme/colors';
 import { createWidgetStyles } from 'src/widget/android/styles';
 
@@ -44,6 +46,25 @@ describe('privacy', () => {
   test('backup is disabled', () => {
     expect(mainManifest.application[0].$['android:allowBackup']).toBe('false');
   });
+
+  test('the manifest references the data extraction rules', () => {
+    expect(mainManifest.application[0].$['android:dataExtractionRules']).toBe(
+      '@xml/data_extraction_rules',
+    );
+  });
+
+  test.each(['cloud-backup', 'device-transfer'])(
+    'the %s rules exclude the database, files and preferences',
+    async sectionName => {
+      const rulesPath = resolvePath('app/src/main/res/xml/data_extraction_rules.xml');
+      const { 'data-extraction-rules': rules } = await XML.readXMLAsync({ path: rulesPath });
+      const expectedExclusions = ['root', 'file', 'database', 'sharedpref', 'external'].map(
+        domain => ({ $: { domain, path: '.' } }),
+      );
+
+      expect(rules[sectionName]).toEqual([{ exclude: expect.arrayContaining(expectedExclusions) }]);
+    },
+  );
 
   test('the main activity is the only exported component', () => {
     const exportedComponents = ['activity', 'provider', 'receiver', 'service']

@@ -1,5 +1,6 @@
 import plist from '@expo/plist';
 import { IOSConfig } from 'expo/config-plugins';
+import sharp from 'sharp';
 
 import { generateNativeProject } from './project';
 
@@ -72,8 +73,8 @@ describe('privacy', () => {
     );
   });
 
-  test('the app excludes the App Group from backups before React Native starts', () => {
-    const [launchCode] = readFile('Tenmoon/AppDelegate.swift').split('factory.startReactNative');
+  test('the app excludes the App Group from backups at launch', () => {
+    const [launchCode] = readFile('Tenmoon/AppDelegate.swift').split('return super.application');
 
     expect(launchCode).toContain(`forSecurityApplicationGroupIdentifier: "${APP_GROUP_ID}"`);
     expect(launchCode).toContain('isExcludedFromBackup = true');
@@ -93,6 +94,35 @@ describe('privacy', () => {
       NSPrivacyAccessedAPITypeReasons: expect.arrayContaining(['1C8F.1']),
     });
   });
+});
+
+describe('the UIScene lifecycle, which Xcode 27 requires', () => {
+  test('Info.plist names the scene delegate of Expo', () => {
+    const { UISceneConfigurations } = readPlist('Tenmoon/Info.plist').UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+  });
+
+  test('AppDelegate provides the React Native factory', () => {
+    expect(readFile('Tenmoon/AppDelegate.swift')).toContain(
+      'class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider {',
+    );
+  });
+
+  test('AppDelegate creates no window of its own', () => {
+    expect(readFile('Tenmoon/AppDelegate.swift')).not.toMatch(/UIWindow\(|startReactNative/);
+  });
+});
+
+test('the app icon has no alpha channel, which the App Store rejects', async () => {
+  const iconDirectory = 'Tenmoon/Images.xcassets/AppIcon.appiconset';
+  const [{ filename }] = JSON.parse(readFile(`${iconDirectory}/Contents.json`)).images;
+
+  const { hasAlpha } = await sharp(resolvePath(`${iconDirectory}/${filename}`)).metadata();
+
+  expect(hasAlpha).toBe(false);
 });
 
 test('the app handles the tenmoon scheme', () => {
