@@ -6,11 +6,11 @@ export const HOME_NOTES: Partial<Record<number, { title: string; text: string }>
   },
   41: {
     title: 'Past your due date',
-    text: 'These days can feel long. Talk with your midwife or doctor about what comes next, including induction, as timing differs by country. Call at once if your baby moves less, your water breaks or you have any bleeding.',
+    text: 'These days can feel long. Talk with your midwife or doctor about what comes next, including induction, as timing differs by country. Call at once if your baby moves less or differently, your water breaks or you have any bleeding.',
   },
   // Also shown in week 43, so the text names no current week.
   42: {
     title: 'Stay in close touch',
-    text: 'You have waited a long time. Ask which checks and choices are open to you now, and what each involves. If your baby moves less, your water breaks or you bleed, call your midwife or doctor immediately, at any hour.',
+    text: 'Ask your midwife or doctor today which checks and choices are open to you, and what each involves. If your baby moves less or differently, your water breaks or you bleed, call them immediately, at any hour.',
   },
 };

@@ -65,7 +65,7 @@ const US_KEY_DATES: KeyDate[] = [
     endDay: OPEN_ENDED_END_DAY,
     bound: 'from',
     description:
-      'An optional test of your blood, also called NIPT, that screens for some chromosome conditions.',
+      'An optional test of your blood, also called NIPT. It gives a chance of some chromosome conditions, not a diagnosis.',
   },
   {
     title: 'Quad blood test',
@@ -103,7 +103,7 @@ const US_KEY_DATES: KeyDate[] = [
     startDay: 196,
     endDay: 202,
     description:
-      'Also called Rh immune globulin, and offered if your blood is Rh negative. Call right away after bleeding or a blow to your belly, as you may need an extra dose.',
+      'Also called Rh immune globulin, it is offered if your blood is Rh negative, and extra doses are sometimes needed. Whatever your blood type, call your midwife or doctor right away after bleeding, a fall or a blow to your belly.',
   },
   {
     title: 'RSV vaccine',
@@ -112,7 +112,7 @@ const US_KEY_DATES: KeyDate[] = [
     endDay: 258,
     seasonMonths: [9, 10, 11, 12, 1],
     description:
-      'A vaccine against the respiratory virus RSV, offered from September to January. It is not repeated if you had it in an earlier pregnancy.',
+      'A vaccine against the respiratory virus RSV, offered from September to January in most of the US. It is not repeated if you had it in an earlier pregnancy, so ask about an antibody shot for your baby instead.',
   },
   {
     title: 'Last flights',
@@ -172,7 +172,7 @@ const UK_KEY_DATES: KeyDate[] = [
     endDay: OPEN_ENDED_END_DAY,
     bound: 'from',
     description:
-      'A blood test, also called NIPT, that screens for some chromosome conditions. The NHS offers it only after a higher-chance result.',
+      'A blood test, also called NIPT, that screens for some chromosome conditions. The NHS offers it only after a higher-chance screening result.',
   },
   {
     title: 'Nuchal screening',
@@ -218,7 +218,7 @@ const UK_KEY_DATES: KeyDate[] = [
     startDay: 196,
     endDay: 216,
     description:
-      'Offered if your blood is Rh negative, as one dose or as two starting in week 28. Call right away after bleeding or a blow to your belly, as you may need an extra dose.',
+      'Offered if your blood is Rh negative, as one dose or two from week 28, and extra doses are sometimes needed. Whatever your blood type, call your midwife or doctor right away after bleeding, a fall or a blow to your belly.',
   },
   {
     title: 'RSV vaccine',

@@ -22,7 +22,7 @@ export const GUIDE_SOURCES: { topic: string; description: string }[] = [
   {
     topic: 'Key dates',
     description:
-      'US dates draw on ACOG, American Family Physician and a hospital’s schedule. UK dates draw on NHS pages and charities such as Tommy’s. Vaccine and flying advice comes from summaries and news reports, and may have changed. Your own schedule may differ.',
+      'US dates draw on ACOG, American Family Physician and a hospital’s schedule. UK dates draw on NHS pages and charities such as Tommy’s. Vaccine and flying advice comes mostly from summaries and news reports, and may have changed. Your own schedule may differ.',
   },
   {
     topic: 'Movements and labor',
@@ -32,6 +32,6 @@ export const GUIDE_SOURCES: { topic: string; description: string }[] = [
   {
     topic: 'Warning signs',
     description:
-      'Most signs come from the CDC’s Hear Her campaign, NHS hospitals and the charity MAMA Academy. No list is complete, and the sources for this guide were only partly checked. Take any worry to your midwife or doctor.',
+      'The signs come from the CDC’s Hear Her campaign, US state health departments, NHS hospitals and ambulance services, and UK charities. No list is complete, and the sources for this guide were only partly checked. Take any worry to your midwife or doctor.',
   },
 ];

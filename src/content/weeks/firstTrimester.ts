@@ -10,8 +10,8 @@ export const FIRST_TRIMESTER_WEEKS: WeekContent[] = [
     babyText:
       'Pregnancy keeps an unusual calendar. The weeks are counted from the first day of your last period, about two weeks before conception, so there is no embryo yet. For now, the work is all preparation. In a typical cycle, an egg is ripening in one ovary while the lining of the uterus grows back. With IVF, these early weeks are worked out backward from the day of your transfer.',
     tips: [
-      'Folic acid is advised from now until week 12, usually 400 micrograms a day. Keep it beside something you reach for every morning.',
-      'Some people need a prescribed dose of folic acid. Ask your midwife or doctor whether the amount sold in stores is right for you.',
+      'Folic acid is advised from now until at least week 12, usually 400 micrograms a day. Some people need a prescribed dose, so ask your midwife or doctor.',
+      'A daily tablet is easy to forget. If you take folic acid, tie it to something you do every morning, or set a reminder.',
       'Write down when your last period began and how long your cycles tend to run. Both help in working out a due date.',
     ],
   },
@@ -38,8 +38,8 @@ export const FIRST_TRIMESTER_WEEKS: WeekContent[] = [
     babyText:
       'What began as one cell is now a hollow ball of them, called a blastocyst. Around this time it nestles into the lining of your uterus, a step known as implantation. It is still tiny, yet its cells are already taking on different jobs. A small cluster tucked on the inside is the part that forms the embryo itself. All of this can happen before a test is able to tell you anything.',
     tips: [
-      'It is usually too early for a reliable pregnancy test. Try once your period is due, or on the day your clinic gave you.',
-      'Some people see light spotting around now. If you could be pregnant and notice any bleeding, call your midwife or doctor.',
+      'It is usually too early for a reliable pregnancy test. Try once you have missed a period, or on the day your clinic gave you.',
+      'Some people see light spotting around now. If you could be pregnant and notice any bleeding, call your midwife or doctor right away.',
       'The wait before a pregnancy test can feel long. Plan something absorbing, and confide in someone if you would like company.',
     ],
   },
@@ -60,7 +60,7 @@ export const FIRST_TRIMESTER_WEEKS: WeekContent[] = [
     tips: [
       'A home pregnancy test may give an answer around now. If the result is unclear or unexpected, ask your midwife or doctor what to do next.',
       'UK guidance is 10 micrograms of vitamin D a day in pregnancy. Advice differs by country, so check what applies where you live.',
-      'Read the label on every supplement you take. Vitamin A supplements are ones to avoid in pregnancy.',
+      'Avoid vitamin A supplements in pregnancy. Advice on prenatal vitamins that include it differs by country, so show your midwife or doctor the label.',
       'A test result can bring joy, fear or several feelings at once. Who you tell, and when, is yours to decide.',
     ],
   },
@@ -81,7 +81,8 @@ export const FIRST_TRIMESTER_WEEKS: WeekContent[] = [
     tips: [
       'Get in touch with a midwife or doctor now to arrange your care. The first visit ideally happens by about 10 weeks.',
       'If you live with a health condition, mention it when you book your first visit, and ask whether you should be seen sooner.',
-      'Low pain on one side, pain at the tip of your shoulder or bleeding can signal an ectopic pregnancy. Call your midwife or doctor right away.',
+      'Low belly pain on one side, pain at the tip of your shoulder or bleeding can signal an ectopic pregnancy. Call your midwife or doctor right away.',
+      'Sharp belly pain is an emergency if it is constant, or if you also feel very dizzy or faint. Call your local emergency number.',
     ],
   },
   {
@@ -119,8 +120,8 @@ export const FIRST_TRIMESTER_WEEKS: WeekContent[] = [
     babyText:
       'Your baby’s brain is growing faster than the rest of the body at about this stage, which makes for a decidedly top-heavy outline. A face is being sketched in, starting with two shallow pits that mark the place of the nostrils. Lower down, the heart is changing from a simple tube into something with chambers. It is a great deal of construction for a body about as long as a fingernail is wide.',
     tips: [
-      'When a full glass is more than you can face, take small sips through the day. A bottle within reach is a good reminder.',
-      'If vomiting is severe or you can’t keep fluids down, call your midwife or doctor right away. You don’t have to put up with it.',
+      'When a full glass is more than you can face, take small sips through the day. If even those won’t stay down, call your midwife or doctor right away.',
+      'If vomiting is severe or constant, call your midwife or doctor right away. You don’t have to put up with it.',
       'If cooking turns your stomach, keep meals simple, or let someone else take a turn at the stove.',
     ],
   },
@@ -181,7 +182,7 @@ export const FIRST_TRIMESTER_WEEKS: WeekContent[] = [
     tips: [
       'Keep caffeine to 200 mg a day or less. Tea, cola, energy drinks and chocolate count toward the total, along with coffee.',
       'Screening tests are offers, and the choice is yours. It can help to think first about what you would want to know, and why.',
-      'A cell-free DNA blood test is possible from 10 weeks. It is an option in the US, while the UK’s NHS offers it after a higher-chance result.',
+      'A cell-free DNA blood test is possible from 10 weeks. It is an option in the US, while the UK’s NHS offers it after a higher-chance screening result.',
     ],
   },
   {
@@ -240,7 +241,7 @@ export const FIRST_TRIMESTER_WEEKS: WeekContent[] = [
       'Around now, your baby starts to swallow small amounts of amniotic fluid and pass it back out as urine, a quiet loop that carries on through pregnancy. The skeleton, soft until recently, is beginning to harden into bone. In this guide, the first trimester ends with the last day of this week. Some calendars draw the line a little earlier, so you may hear either.',
     tips: [
       'About 150 minutes of moderate activity a week is the usual goal in pregnancy. Check with your midwife or doctor what suits you.',
-      'Exercise is easier to keep up when it fits your day. A brisk walk to the store or around the park counts.',
+      'If your midwife or doctor agrees that you can exercise, fit it into your day. A brisk walk to the store or around the park counts.',
       'If you haven’t had a first visit or been offered a scan, contact a midwife or doctor this week. Some screening windows close soon.',
     ],
   },

@@ -16,9 +16,9 @@ export const SECOND_TRIMESTER_WEEKS: WeekContent[] = [
     babyText:
       'The second trimester opens with a change of profile. Your baby’s neck is becoming distinct at about this time, so the head no longer seems to rest directly on the shoulders. The spleen is joining in the work of making blood cells, and the genitals are growing more defined. From the top of the head to the bottom, your baby would just about span the palm of your hand.',
     tips: [
-      'Nausea often starts to ease around now. If yours is hanging on or getting worse, let your midwife or doctor know.',
-      'There is usually no need for extra calories yet. Aim for regular, varied meals as your appetite allows.',
-      'Try pelvic floor exercises: squeeze as if holding in urine, then let go fully. Your midwife or doctor can help with technique.',
+      'Nausea often starts to ease around now. Tell your midwife or doctor if yours is hanging on, and call them right away if vomiting is severe.',
+      'US guidance adds some extra calories from this trimester, while UK guidance adds none yet. Ask your midwife or doctor what suits you.',
+      'Try pelvic floor exercises: squeeze as if holding in urine, then let go fully. Don’t do them while you pee. Your midwife or doctor can teach you.',
     ],
   },
   {
@@ -54,9 +54,9 @@ export const SECOND_TRIMESTER_WEEKS: WeekContent[] = [
     },
     summary: 'Trying out expressions',
     babyText:
-      'Your baby’s head is more upright than it was, and the face is coming to life. At around 16 weeks, small muscles can produce something like a squint or a frown. These expressions come and go at random, with no mood behind them. The eyes are starting to move too, drifting slowly beneath closed lids. Sometime between now and 24 weeks, most people feel a first movement.',
+      'Your baby’s head is more upright than it was, and the face is on the move. At around 16 weeks, small muscles can produce something like a squint or a frown. These expressions come and go at random, with no mood behind them. The eyes are starting to move too, drifting slowly beneath closed lids. Sometime between now and 24 weeks, most people feel a first movement.',
     tips: [
-      'First movements can feel like faint flutters, and usually come between 16 and 24 weeks. Note the date when you notice one.',
+      'First movements, often faint flutters, are usually felt between 16 and 24 weeks. If you have felt none by 24 weeks, call your midwife or doctor right away.',
       'In the UK, a routine visit falls at about 16 weeks. Wherever you live, ask about any test results you haven’t heard yet.',
       'Save the number for your midwife or doctor in Settings, and find out who answers at night and on weekends.',
     ],
@@ -76,7 +76,7 @@ export const SECOND_TRIMESTER_WEEKS: WeekContent[] = [
     babyText:
       'Feeding takes practice, and rehearsals begin months ahead. Your baby is making sucking motions by about now, adding to the swallowing that started a few weeks ago. In the bowel, a substance called meconium is slowly collecting, which is what makes up a newborn’s first stool. Down at the far end of those thin legs, toenails are starting to grow on very small toes.',
     tips: [
-      'Your mood is part of your care. If you feel low or anxious, tell your midwife or doctor, even if it is hard to put into words.',
+      'Your mood is part of your care. Tell your midwife or doctor if you feel low or anxious, and call them right away if it feels like too much.',
       'Think of one person you can be honest with about how pregnancy is going, and make a habit of checking in with them.',
       'If you have thoughts of harming yourself, call your midwife or doctor now. If you might act on them, call your local emergency number.',
     ],
@@ -116,8 +116,8 @@ export const SECOND_TRIMESTER_WEEKS: WeekContent[] = [
     babyText:
       'Months spent floating in fluid call for some skin care. Around this week, a creamy white coating called vernix starts to spread over your baby’s body as a protective layer. This is also about the earliest that researchers have seen a baby respond to sound. Hearing arrives gradually, beginning with low tones, and many babies don’t react to noise until some weeks later.',
     tips: [
-      'Stretching ligaments can ache in mid-pregnancy, but pain has other causes too. Describe any you have to your midwife or doctor.',
-      'Belly pain that is severe or won’t go away needs care right away. If it is sharp and constant, call your local emergency number.',
+      'Stretching ligaments can ache in mid-pregnancy, but pain has other causes too. Call your midwife or doctor about any pain, right away if it is severe or lasts.',
+      'Call your midwife or doctor right away for belly pain that is severe or won’t go away. If it is sharp and constant, call your local emergency number.',
       'If waistbands are digging in, a few soft, stretchy basics go a long way. Borrowed or secondhand ones do the job just as well.',
     ],
   },
@@ -136,7 +136,7 @@ export const SECOND_TRIMESTER_WEEKS: WeekContent[] = [
     babyText:
       'If this week’s length looks like a leap, it is the measuring that changed. Until now, this guide measured from head to bottom. From week 20 it measures from head to heel, so the extra 10 centimeters or so, about 4 inches, is mostly legs. Those legs are moving with more strength, too. Here at the halfway point of the count, your baby’s skin is usually covered in fine, downy hair called lanugo.',
     tips: [
-      'Call your midwife or doctor right away for a lasting headache, vision changes or a badly swollen face or hands. These can be signs of preeclampsia.',
+      'Call your midwife or doctor now for a bad or lasting headache, vision changes, pain below the ribs, or a swollen face or hands. They can signal preeclampsia.',
       'In the UK, the whooping cough vaccine is usually offered at about 20 weeks. In the US it comes later, from week 27.',
       'Before you leave your anatomy scan, ask who will explain the results and whether anything needs a second look.',
     ],
@@ -154,7 +154,7 @@ export const SECOND_TRIMESTER_WEEKS: WeekContent[] = [
     },
     summary: 'A thumb finds the mouth',
     babyText:
-      'Hand and mouth are starting to find each other. By about this week your baby may be able to suck a thumb, putting all those practice motions to use. A quieter milestone passes at around the same time. Until now the placenta has been the heavier of the two, and your baby is just beginning to overtake it, with most of the growing still to come.',
+      'Hand and mouth are starting to find each other. By about this week your baby may be able to suck a thumb, putting all those practice motions to use. There is a quieter milestone, too. Early in pregnancy the placenta was the heavier of the two, but by about now your baby has usually overtaken it, with most of the growing still to come.',
     tips: [
       'Birth classes can fill up early. Ask your midwife or doctor what is offered nearby or online, and whether any are free.',
       'If you have a choice of where to give birth, ask about a tour. Seeing a place often brings up questions you hadn’t thought of.',
@@ -176,7 +176,7 @@ export const SECOND_TRIMESTER_WEEKS: WeekContent[] = [
     babyText:
       'Two faint eyebrows are appearing at about this stage, giving your baby’s face a little more character. Out of sight, the body is laying down brown fat, a special kind whose job is to produce heat. It is an early provision for the cooler world outside the uterus. In babies who have testes, these are typically starting their slow descent from the abdomen.',
     tips: [
-      'Tell your midwife or doctor about back or pelvic pain, especially if it makes walking, stairs or turning over in bed difficult.',
+      'Tell your midwife or doctor if back or pelvic pain makes it hard to get around. For a dull backache, cramps or pelvic pressure, call them right away.',
       'Give your back less to do: split heavy shopping into smaller loads, and say yes when someone offers to carry it.',
       'A dull backache or pressure in your pelvis can be a sign of preterm labor. Call your midwife or doctor right away if you notice either.',
     ],
@@ -198,16 +198,16 @@ export const SECOND_TRIMESTER_WEEKS: WeekContent[] = [
     tips: [
       'Repeated tightenings, cramps or watery discharge before 37 weeks can mean preterm labor. Call your midwife or doctor immediately.',
       'If you work or study, look into your leave now. Rights and notice deadlines differ by country and employer.',
-      'Once you are feeling movements, notice when they tend to come. Kicks, rolls and flutters all count.',
+      'Once you are feeling movements, notice when they tend to come. Call your midwife or doctor right away if they slow, stop or change.',
     ],
   },
   {
     week: 24,
-    sizeObject: 'Ear of corn',
+    sizeObject: 'Large ear of corn',
     imageKey: 'corn',
     size: {
       comparison: 'length',
-      article: 'an',
+      article: 'a',
       lengthCm: 32.2,
       lengthBasis: 'crownHeel',
       weightG: 670,
@@ -278,7 +278,7 @@ export const SECOND_TRIMESTER_WEEKS: WeekContent[] = [
     tips: [
       'In the US, the whooping cough vaccine (Tdap) is offered at 27 to 36 weeks in each pregnancy. In the UK, ask now if you haven’t had it.',
       'Planning to fly? Check with your midwife or doctor and the airline first. Some airlines want a letter from 28 weeks.',
-      'The flu vaccine can be given in any week of pregnancy. If it is flu season and you haven’t had one, ask at your next visit.',
+      'The flu vaccine can be given in any week of pregnancy. If it is flu season and you haven’t had one, ask your midwife or doctor about it.',
     ],
   },
 ];

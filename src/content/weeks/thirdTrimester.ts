@@ -35,10 +35,10 @@ export const THIRD_TRIMESTER_WEEKS: WeekContent[] = [
     },
     summary: 'Stretching and grasping',
     babyText:
-      'Your baby’s repertoire is widening. Alongside the kicks, there are likely to be long stretches by now, and the hands can close in a grasp. From your side of things, that may feel like a jab one moment and a slow roll the next. Movements tend to keep building until about 32 weeks. No single number fits every baby, so what matters is any change from what you usually feel.',
+      'Your baby’s repertoire is widening. Alongside the kicks, there are likely to be long stretches by now, and the hands can close in a grasp. From your side of things, that may feel like a jab one moment and a slow roll the next. Movements tend to keep building until about 32 weeks. No single number fits every baby, so call your midwife or doctor at once about any change from what you usually feel.',
     tips: [
       'Get to know when and how your baby usually moves. If a day feels different, call your midwife or doctor right away.',
-      'A home doppler or a phone app can’t tell you that your baby is well. Take any concern straight to your midwife or doctor.',
+      'A home doppler or a phone app can’t tell you that your baby is well. If movements change or anything worries you, call your midwife or doctor right away.',
       'Itching on your palms or the soles of your feet needs checking in pregnancy. Call your midwife or doctor as soon as you notice it.',
     ],
   },
@@ -58,8 +58,8 @@ export const THIRD_TRIMESTER_WEEKS: WeekContent[] = [
       'Around this week your baby can open both eyes wide, though there is not much of a view. Hair may be growing in on the scalp, following the pattern laid out months ago. Deep inside the bones, the marrow is making blood cells, work that the liver and spleen handled earlier on. By the calendar, you are three quarters of the way to your due date.',
     tips: [
       'If sleep is getting harder, try a pillow between your knees and another under your belly as you settle on your side.',
-      'Ask your midwife or doctor before treating heartburn. Chest pain is an emergency, so call your local emergency number for that.',
-      'When nights are broken, make room for rest in the day. Tell your midwife or doctor if poor sleep is wearing you down.',
+      'Ask your midwife or doctor before treating heartburn, and call them right away for pain below your ribs. For chest pain, call your local emergency number.',
+      'When nights are broken, rest on your side in the day. Tell your midwife or doctor about poor sleep, and call them right away if exhaustion feels extreme.',
     ],
   },
   {
@@ -84,7 +84,7 @@ export const THIRD_TRIMESTER_WEEKS: WeekContent[] = [
   },
   {
     week: 32,
-    sizeObject: 'Cantaloupe',
+    sizeObject: 'Large cantaloupe',
     imageKey: 'cantaloupe',
     size: {
       comparison: 'weight',
@@ -97,8 +97,8 @@ export const THIRD_TRIMESTER_WEEKS: WeekContent[] = [
     babyText:
       'The soft lanugo that has covered your baby since mid-pregnancy starts to fall away at about this point, and the toenails have grown enough to be seen. Movements, which have been building for months, generally level off around now. Leveling off does not mean slowing down. You should go on feeling your baby just as often, and any drop is a reason to call your midwife or doctor at once.',
     tips: [
-      'In the US, the RSV vaccine is offered at 32 to 36 weeks, from September to January. Mention it if you had one in an earlier pregnancy.',
-      'Call every time your baby moves less, even if you were checked only yesterday. Your midwife or doctor wants to know.',
+      'In most of the US, the RSV vaccine is offered at 32 to 36 weeks, from September to January. Mention it if you had one in an earlier pregnancy.',
+      'Call right away every time your baby moves less or differently, even if you were checked only yesterday. Your midwife or doctor wants to know.',
       'When you have the energy to cook, make double and freeze half. Meals you can eat with one hand are especially useful.',
     ],
   },
@@ -117,7 +117,7 @@ export const THIRD_TRIMESTER_WEEKS: WeekContent[] = [
     babyText:
       'Your baby’s pupils can respond to light by around this week, narrowing and widening much as yours do. Most of the skeleton has been firming up for months, but the skull is an exception. It stays pliable, which allows the head to give a little during birth. The brain inside is far from finished, and goes on developing through the final weeks of pregnancy and beyond.',
     tips: [
-      'Practice contractions, called Braxton Hicks, tend to stay irregular. If tightenings are painful or keep coming, call your midwife or doctor now.',
+      'Practice contractions, called Braxton Hicks, can be hard to tell from labor. If tightenings are painful or keep coming, call your midwife or doctor now.',
       'Before 37 weeks, call your midwife or doctor the moment you suspect labor. There is no need to time contractions first.',
       'Work out how you would reach your hospital or birth center by day and by night, with a backup ride and the right entrance.',
     ],
@@ -158,7 +158,7 @@ export const THIRD_TRIMESTER_WEEKS: WeekContent[] = [
       'Your baby’s range of hearing has been widening for weeks. Low tones came first, and by around 35 weeks babies tend to react to high ones as well, so more of your everyday soundtrack may be registering. The body is noticeably plumper, with arms and legs that are rounding out. On average, a baby weighs about twice as much now as at the start of the third trimester.',
     tips: [
       'However you are thinking of feeding your baby, ask your midwife or doctor who can help in the first days, and save the number.',
-      'If you will be traveling by car, fit the infant seat ahead of time and practice with the straps while nobody is in a hurry.',
+      'If you will be traveling by car, install the infant seat ahead of time and practice with the straps while nobody is in a hurry.',
       'Ask your midwife or doctor to go over safe sleep for newborns, and pass the advice on to anyone who may help with care.',
     ],
   },
@@ -197,9 +197,9 @@ export const THIRD_TRIMESTER_WEEKS: WeekContent[] = [
     babyText:
       'This week goes by two names. In the UK, 37 weeks counts as full term, while in the US it is called early term, a reminder that the brain, lungs and liver are still maturing. From the outside, your baby probably looks much like a newborn. The face can run through a whole range of expressions by now, a long way from the first random frowns of the second trimester.',
     tips: [
-      'If you think labor may be starting, call your midwife or doctor. You don’t need to be sure, and a timer can’t decide it for you.',
+      'If you think labor may be starting, call your midwife or doctor now, day or night. You don’t need to be sure, and a timer can’t decide it for you.',
       'If your water breaks or you have any bleeding, call your midwife or doctor immediately, with or without contractions.',
-      'Contractions are timed from the start of one to the start of the next. Take a look at the contraction timer before you need it.',
+      'Contractions are timed from the start of one to the start of the next. You never need to time them before you call your midwife or doctor.',
     ],
   },
   {
@@ -215,9 +215,9 @@ export const THIRD_TRIMESTER_WEEKS: WeekContent[] = [
     },
     summary: 'The last of the downy hair',
     babyText:
-      'Most of the lanugo has usually gone by now, leaving perhaps a little fuzz here and there. In the bowel, your baby is storing the meconium that has been collecting since the second trimester, destined for the first few diapers. No calendar can say which day labor will begin. In low-risk pregnancies, more than nine in ten births happen within two weeks either side of the due date.',
+      'Most of the lanugo has usually gone by now, leaving perhaps a little fuzz here and there. In the bowel, your baby is storing the meconium that has been collecting since the second trimester. No calendar can say which day labor will begin. In low-risk pregnancies, more than nine in ten births happen within two weeks either side of the due date.',
     tips: [
-      'Ask your midwife or doctor exactly when to call in labor. The advice differs by place, and may be sooner if you have given birth before.',
+      'Ask your midwife or doctor when to come in during labor, as advice differs by place and after an earlier birth. Call as soon as you think it has begun.',
       'Call your midwife or doctor immediately if a contraction lasts more than 2 minutes, or if you have six or more in 10 minutes.',
       'Keep your phone charged and your bag by the door, and make sure whoever is coming with you knows the plan.',
     ],
@@ -259,7 +259,7 @@ export const THIRD_TRIMESTER_WEEKS: WeekContent[] = [
     tips: [
       'Ask what the plan is if you pass your due date. In the UK, induction is usually offered from 41 weeks, and timing differs elsewhere.',
       'If the “any news?” messages are piling up, ask one person to handle updates, or simply leave them unanswered.',
-      'Warning signs matter for a year after pregnancy too. A lasting headache, a fever or a painful, swollen leg needs care right away.',
+      'Warning signs matter for a year after pregnancy too. Call your midwife or doctor right away for a lasting headache, a fever or a painful or swollen leg.',
     ],
   },
 ];
