@@ -32,7 +32,7 @@ const IMAGE_SETS: ImageSet[] = [
   },
 ];
 
-// A 512-unit canvas rasterizes to 1,536 px at this density, so every output is downsampled.
+// At this density a 512-unit canvas is 1,536 px wide, which is larger than every output.
 const DENSITY_DPI = 216;
 
 async function renderImageSet(imageSet: ImageSet, selectedNames: string[]): Promise<void> {

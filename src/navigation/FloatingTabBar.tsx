@@ -7,8 +7,9 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import House from 'lucide-react-native/icons/house';
 import Route from 'lucide-react-native/icons/route';
 import { use, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { BackgroundFade } from 'src/components/ui/BackgroundFade';
 import { GradientFill } from 'src/components/ui/GradientFill';
 import { Icon } from 'src/components/ui/Icon';
 import { PressableScale } from 'src/components/ui/PressableScale';
@@ -31,6 +32,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
     <View
       onLayout={event => setTabBarHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
+      <BackgroundFade opaqueFrom={0.5} style={StyleSheet.absoluteFill} />
       <View role="tablist" style={styles.bar}>
         {TABS.map(({ name, icon }) => {
           const isSelected = state.routes[state.index]?.name === name;
@@ -58,7 +60,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 }
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
-  container: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, bottom: 0 },
+  container: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: SPACING.lg },
   bar: {
     flexDirection: 'row',
     borderWidth: 1,

@@ -21,7 +21,7 @@ export function BulletList({
     <View role="list" style={styles.list}>
       {items.map((item, index) => (
         <View key={item} role="listitem" style={styles.item}>
-          <Text aria-hidden variant="body" color={tone}>
+          <Text aria-hidden variant="body" color={tone} style={styles.marker}>
             {isNumbered ? `${index + 1}.` : '•'}
           </Text>
           <Text variant="body" style={styles.text}>
@@ -36,5 +36,6 @@ export function BulletList({
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
   item: { flexDirection: 'row', gap: SPACING.md },
+  marker: { fontVariant: ['tabular-nums'] },
   text: { flex: 1 },
 });

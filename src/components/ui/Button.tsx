@@ -71,7 +71,7 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.button,
   },
-  compact: { minHeight: MIN_TARGET_SIZE },
+  compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.lg },
   label: { flexShrink: 1 },
   primary: { boxShadow: shadows.primary },
   tonal: { backgroundColor: colors.primaryContainer },

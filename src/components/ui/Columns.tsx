@@ -6,13 +6,20 @@ import { useScreenSize } from 'src/theme/useScreenSize';
 
 interface ColumnsProps {
   gap?: number;
+  /** Also stacks the columns on a narrow screen. */
+  stacksWhenNarrow?: boolean;
   children: ReactNode;
 }
 
 /** Equal columns that stack at large text sizes. */
-export function Columns({ gap = SPACING.md, children }: ColumnsProps): ReactNode {
-  const { hasLargeText } = useScreenSize();
-  if (hasLargeText) return <View style={{ gap }}>{children}</View>;
+export function Columns({
+  gap = SPACING.md,
+  stacksWhenNarrow = false,
+  children,
+}: ColumnsProps): ReactNode {
+  const { hasLargeText, isNarrow } = useScreenSize();
+  if (hasLargeText || (stacksWhenNarrow && isNarrow))
+    return <View style={{ gap }}>{children}</View>;
   return (
     <View style={[styles.row, { gap }]}>
       {Children.map(children, child => child && <View style={styles.column}>{child}</View>)}

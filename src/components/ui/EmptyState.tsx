@@ -12,17 +12,25 @@ interface EmptyStateProps {
   image: number;
   title: string;
   text: string;
+  /** For an empty list that shares the screen with other content. */
+  isCompact?: boolean;
   /** The next step. */
   children?: ReactNode;
 }
 
-export function EmptyState({ image, title, text, children }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  image,
+  title,
+  text,
+  isCompact = false,
+  children,
+}: EmptyStateProps): ReactNode {
   const styles = useStyles();
   const { isShort } = useScreenSize();
   return (
     <View style={styles.container}>
       <View style={styles.disc}>
-        <Illustration source={image} size={isShort ? 96 : 148} />
+        <Illustration source={image} size={isShort || isCompact ? 84 : 148} />
       </View>
       <View style={styles.texts}>
         <Text role="heading" variant="titleSmall" align="center">
@@ -41,8 +49,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   container: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: SPACING.lg,
-    paddingVertical: SPACING.lg,
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
   },
   disc: {
     alignSelf: 'center',

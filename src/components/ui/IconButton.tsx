@@ -50,7 +50,12 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  surface: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  surface: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
   tonal: { backgroundColor: colors.primaryContainer },
   plain: {},
   disabled: { borderWidth: 1, borderColor: colors.border },

@@ -20,5 +20,5 @@ export function Page({ children }: PropsWithChildren): ReactNode {
 
 const useStyles = createStyleHook(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.background },
-  glow: { position: 'absolute', top: 0, left: 0, right: 0, height: 220 },
+  glow: { position: 'absolute', top: 0, left: 0, right: 0, height: 200, opacity: 0.85 },
 }));

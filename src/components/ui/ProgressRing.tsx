@@ -21,18 +21,18 @@ interface ProgressRingProps {
 }
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
-const STROKE_WIDTH = 9;
 
 export function ProgressRing({ percent, size, color, trackColor }: ProgressRingProps): ReactNode {
   const { colors } = useTheme();
   const center = size / 2;
-  const radius = center - STROKE_WIDTH / 2;
+  const strokeWidth = size / 12;
+  const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
   const circleProps = {
     cx: center,
     cy: center,
     r: radius,
-    strokeWidth: STROKE_WIDTH,
+    strokeWidth,
     fill: 'none',
   };
 

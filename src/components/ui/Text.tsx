@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  useWindowDimensions,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import type { ColorToken } from 'src/theme/colors';
 import { getMaxFontScale, TYPOGRAPHY, type TextVariant } from 'src/theme/typography';
@@ -8,21 +13,34 @@ import { useTheme } from 'src/theme/useTheme';
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorToken;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
+/**
+ * Follows the system text size up to the variant's limit. The scale is applied here because
+ * Android limits fontSize by maxFontSizeMultiplier but scales lineHeight without a limit.
+ */
 export function Text({
   variant = 'row',
   color = 'text',
   align,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const scale = Math.min(fontScale, maxFontSizeMultiplier ?? getMaxFontScale(variant));
+  const computedStyle = {
+    color: colors[color],
+    textAlign: align,
+    fontSize: TYPOGRAPHY[variant].fontSize * scale,
+    lineHeight: TYPOGRAPHY[variant].lineHeight * scale,
+  };
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
-      style={[styles[variant], { color: colors[color], textAlign: align }, style]}
+      allowFontScaling={false}
+      style={[styles[variant], computedStyle, style]}
       {...textProps}
     />
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { CONTROL_HEIGHT, RADIUS, SPACING } from 'src/theme/metrics';
 import { getMaxFontScale, TYPOGRAPHY } from 'src/theme/typography';
@@ -25,6 +25,8 @@ export function TextField({ label, detail, error, ...inputProps }: TextFieldProp
         maxFontSizeMultiplier={getMaxFontScale('body')}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.primary}
+        // iOS takes its caret color from selectionColor.
+        selectionColor={Platform.select({ ios: colors.primary })}
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,

@@ -1,5 +1,5 @@
-import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -21,13 +21,13 @@ interface ContractionButtonProps {
 const START_APPEARANCE = {
   label: 'Start',
   hint: 'When a contraction begins',
-  icon: Play,
+  icon: CirclePlay,
   color: 'onGradient',
 } as const;
 const STOP_APPEARANCE = {
   label: 'Stop',
   hint: 'When it ends',
-  icon: Square,
+  icon: CircleStop,
   color: 'primary',
 } as const;
 
@@ -48,11 +48,11 @@ export function ContractionButton({ runningContraction }: ContractionButtonProps
       onPress={handlePress}
       style={[
         styles.button,
-        { minHeight: isShort ? 84 : 108 },
+        { minHeight: isShort ? 76 : 100 },
         runningContraction && styles.running,
       ]}>
       {!runningContraction && <GradientFill borderRadius={RADIUS.hero} />}
-      {!hasLargeText && <Icon icon={icon} color={color} size={32} />}
+      {!hasLargeText && <Icon icon={icon} color={color} size={44} />}
       <View style={styles.texts}>
         <Text variant="title" color={color}>
           {label}

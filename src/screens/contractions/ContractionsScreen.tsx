@@ -57,6 +57,7 @@ export function ContractionsScreen(): ReactNode {
         renderEntry={contraction => <ContractionRow contraction={contraction} />}
         emptyState={
           <EmptyState
+            isCompact
             image={stopwatchImage}
             title="Nothing timed yet"
             text="A timer can’t tell whether this is labor. Your midwife or doctor can help with that."

@@ -3,7 +3,9 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
+import calendarImage from 'assets/illustrations/calendar.webp';
 import { Button } from 'src/components/ui/Button';
+import { FillerIllustration } from 'src/components/ui/FillerIllustration';
 import { PageIntro } from 'src/components/ui/PageIntro';
 import { ResultCard } from 'src/components/ui/ResultCard';
 import { TextButton } from 'src/components/ui/TextButton';
@@ -80,6 +82,7 @@ export function DatingFormScreen({ route }: DatingFormScreenProps): ReactNode {
             onPress={() => navigation.navigate('DatingMethod', undefined, { pop: true })}
           />
         )}
+        <FillerIllustration source={calendarImage} />
       </ScrollContent>
     </Screen>
   );

@@ -40,7 +40,7 @@ export function ScanAgeFields({ control }: FieldProps): ReactNode {
   return (
     <Card>
       <SectionLabel label="How far along on that day" />
-      <Columns>
+      <Columns stacksWhenNarrow>
         <NumberPicker
           label="Weeks at the scan"
           placeholder="Weeks"

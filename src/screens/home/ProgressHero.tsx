@@ -3,7 +3,6 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Columns } from 'src/components/ui/Columns';
 import { GradientFill } from 'src/components/ui/GradientFill';
 import { Icon } from 'src/components/ui/Icon';
 import { PressableScale } from 'src/components/ui/PressableScale';
@@ -84,8 +83,8 @@ export function ProgressHero({ progress }: ProgressHeroProps): ReactNode {
           trackColor="gradientTrack"
         />
       </View>
-      <Columns gap={SPACING.xs}>
-        <View>
+      <View style={styles.dates}>
+        <View style={styles.date}>
           <Text variant="caption" color="onGradient">
             Due date
           </Text>
@@ -93,7 +92,7 @@ export function ProgressHero({ progress }: ProgressHeroProps): ReactNode {
             {dueDateText}
           </Text>
         </View>
-        <View>
+        <View style={styles.date}>
           <Text variant="caption" color="onGradient">
             Countdown
           </Text>
@@ -101,7 +100,7 @@ export function ProgressHero({ progress }: ProgressHeroProps): ReactNode {
             {countdownText}
           </Text>
         </View>
-      </Columns>
+      </View>
     </PressableScale>
   );
 }
@@ -134,6 +133,8 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     borderBottomColor: colors.gradientTrack,
   },
   age: { maxWidth: '100%', alignItems: 'flex-start', gap: 2 },
+  dates: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  date: { minWidth: '46%', maxWidth: '100%' },
   noAgeTitle: { flex: 1 },
   badge: {
     paddingHorizontal: 10,

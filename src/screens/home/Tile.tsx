@@ -5,6 +5,7 @@ import { Card } from 'src/components/ui/Card';
 import { Icon } from 'src/components/ui/Icon';
 import type { IconTileProps } from 'src/components/ui/IconTile';
 import { Text } from 'src/components/ui/Text';
+import { SPACING } from 'src/theme/metrics';
 
 interface TileProps extends IconTileProps {
   label: string;
@@ -24,7 +25,7 @@ export function Tile({ icon, tone, label, title, detail, onPress }: TileProps): 
         <Text variant="label" color={tone}>
           {label}
         </Text>
-        <Icon icon={icon} color={tone} />
+        <Icon icon={icon} color={tone} size={18} />
       </View>
       <View>
         <Text variant="rowStrong">{title}</Text>
@@ -37,6 +38,6 @@ export function Tile({ icon, tone, label, title, detail, onPress }: TileProps): 
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
+  tile: { flexGrow: 1, paddingRight: SPACING.md },
   top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

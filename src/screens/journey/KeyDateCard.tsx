@@ -23,6 +23,11 @@ const STATUSES: Record<KeyDateStatus, { label: string; color: ColorToken }> = {
   outOfSeason: { label: 'Out of season', color: 'secondaryText' },
 };
 
+function getStatusText({ status, category, startDate, endDate }: ScheduledKeyDate): string {
+  if (status !== 'open' || category !== 'milestone') return STATUSES[status].label;
+  return startDate === endDate ? 'Today' : 'Now';
+}
+
 function getAdvice({ status, category }: ScheduledKeyDate): string | null {
   if (status === 'outOfSeason')
     return 'Your dates fall outside its season. Ask your midwife or doctor what they advise.';
@@ -33,9 +38,9 @@ function getAdvice({ status, category }: ScheduledKeyDate): string | null {
 export function KeyDateCard({ keyDate }: KeyDateCardProps): ReactNode {
   const styles = useStyles();
   const windowText = formatKeyDateWindow(keyDate, useDateFormatter());
-  const { title, description, status, startDate, endDate } = keyDate;
-  const { color, label } = STATUSES[status];
-  const statusText = status === 'open' && startDate === endDate ? 'Today' : label;
+  const { title, description, status } = keyDate;
+  const { color } = STATUSES[status];
+  const statusText = getStatusText(keyDate);
   const advice = getAdvice(keyDate);
   return (
     <View

@@ -7,9 +7,8 @@ import { WEEKS } from 'src/content/weeks';
 import { clampGuideWeek } from 'src/domain/progress';
 import { TRIMESTER_NAMES } from 'src/domain/progressText';
 import { useBottomInset } from 'src/screens/shared/useBottomInset';
+import { WeekRow, type WeekStatus } from 'src/screens/shared/WeekRow';
 import { PAGE_MARGIN, SPACING } from 'src/theme/metrics';
-
-import { WeekRow, type WeekStatus } from './WeekRow';
 
 interface WeekListProps {
   /** Completed weeks, which may fall outside the guide's 1 to 40. */

@@ -1,7 +1,13 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GradientFill } from 'src/components/ui/GradientFill';
 import { Icon } from 'src/components/ui/Icon';
@@ -11,13 +17,18 @@ import { useActions, useServices } from 'src/hooks/useAppStore';
 import { RADIUS, SPACING } from 'src/theme/metrics';
 import { createStyleHook } from 'src/theme/useTheme';
 
-const DIAMETER_TO_WINDOW_HEIGHT = 0.25;
+const MIN_DIAMETER = 116;
+const MAX_DIAMETER = 280;
+/** The height that the rest of the counter screen takes, safe areas aside. */
+const RESERVED_HEIGHT = 512;
 
 export function KickButton(): ReactNode {
   const styles = useStyles();
   const { recordKick } = useActions();
   const { playHaptic, logError } = useServices();
-  const diameter = useWindowDimensions().height * DIAMETER_TO_WINDOW_HEIGHT;
+  const insets = useSafeAreaInsets();
+  const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const diameter = clamp(freeHeight, MIN_DIAMETER, MAX_DIAMETER);
 
   const rippleProgress = useSharedValue(1);
   const rippleStyle = useAnimatedStyle(() => ({
@@ -43,7 +54,7 @@ export function KickButton(): ReactNode {
         <View style={[styles.innerCircle, { width: diameter, height: diameter }]}>
           <GradientFill borderRadius={diameter / 2} />
           <Icon icon={Footprints} color="onGradient" size={diameter / 4} />
-          <Text variant="displaySmall" color="onGradient">
+          <Text variant={diameter < 160 ? 'titleSmall' : 'displaySmall'} color="onGradient">
             Kick
           </Text>
         </View>

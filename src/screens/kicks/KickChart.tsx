@@ -98,7 +98,12 @@ export function KickChart({ sessions }: KickChartProps): ReactNode {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  plot: { flexDirection: 'row', alignItems: 'flex-end', marginHorizontal: -SPACING.xs },
+  plot: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    marginHorizontal: -SPACING.xs,
+  },
   column: { width: `${100 / MAX_BAR_COUNT}%`, alignItems: 'center', gap: SPACING.xs },
   bar: { width: '72%', minHeight: 4 },
   incompleteBar: {

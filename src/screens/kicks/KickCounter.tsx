@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -92,7 +92,7 @@ export function KickCounter({ session }: KickCounterProps): ReactNode {
             disabled={kicks.length === 0}
             onPress={undoKick}
           />
-          <Button label="Finish" icon={Square} variant="tonal" onPress={handleFinish} />
+          <Button label="Finish" icon={CircleStop} variant="tonal" onPress={handleFinish} />
         </Columns>
         {!isUrgent && <CallNotice {...MOVEMENT_ADVICE} />}
         <EarlyCountingNotice />

@@ -36,12 +36,14 @@ export function KickHistory(): ReactNode {
   );
   const emptyState = hasEnded ? (
     <EmptyState
+      isCompact
       image={stopwatchImage}
       title="No sessions yet"
       text="Any that you record are kept here."
     />
   ) : (
     <EmptyState
+      isCompact
       image={socksImage}
       title="No sessions yet"
       text="Tap Start, then tap once for each movement you feel."

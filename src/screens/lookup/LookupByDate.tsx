@@ -13,6 +13,8 @@ import { createAgeResult } from 'src/screens/shared/ageResult';
 import { DateField } from 'src/screens/shared/DateField';
 import { ScrollContent } from 'src/screens/shared/ScrollContent';
 
+import { GuideLink } from './GuideLink';
+
 interface LookupByDateProps {
   pregnancy: Pregnancy;
 }
@@ -41,22 +43,26 @@ function DateResult({ pregnancy, date }: DateResultProps): ReactNode {
     return <ResultCard caption={`${formatDate(date)} is ${distanceText}, beyond week 42.`} />;
   }
   return (
-    <ResultCard
-      results={[{ label: 'On', value: formatDate(date) }, createAgeResult('How far along', age)]}
-      caption={`${TRIMESTER_NAMES[trimester]} · ${distanceText}`}
-    />
+    <>
+      <ResultCard
+        results={[{ label: 'On', value: formatDate(date) }, createAgeResult('How far along', age)]}
+        caption={`${TRIMESTER_NAMES[trimester]} · ${distanceText}`}
+      />
+      <GuideLink week={age.weeks} />
+    </>
   );
 }
 
 export function LookupByDate({ pregnancy }: LookupByDateProps): ReactNode {
   const [date, setDate] = useState<CalendarDate | null>(null);
   return (
-    <ScrollContent footer={<DateResult pregnancy={pregnancy} date={date} />}>
+    <ScrollContent>
       <PageIntro
         title="How far along on a day?"
         text="For a trip, a wedding or your last day at work."
       />
       <DateField label="Day to look up" value={date} onChange={setDate} />
+      <DateResult pregnancy={pregnancy} date={date} />
     </ScrollContent>
   );
 }

@@ -12,6 +12,8 @@ import { useDateFormatter } from 'src/hooks/useDateFormatter';
 import { useProgress } from 'src/hooks/usePregnancy';
 import { ScrollContent } from 'src/screens/shared/ScrollContent';
 
+import { GuideLink } from './GuideLink';
+
 interface LookupByWeekProps {
   pregnancy: Pregnancy;
 }
@@ -22,14 +24,8 @@ export function LookupByWeek({ pregnancy }: LookupByWeekProps): ReactNode {
   const [selectedWeek, setSelectedWeek] = useState<number | null>(null);
   const week = selectedWeek ?? guideWeek ?? LAST_GUIDE_WEEK;
   const [startDate, endDate] = getWeekDateRange(pregnancy.lmpEquivalent, week);
-  const result = (
-    <ResultCard
-      results={[{ label: `Week ${week} starts on`, value: formatDate(startDate) }]}
-      caption={`Its last day is ${formatLongWeekdayDate(endDate)}`}
-    />
-  );
   return (
-    <ScrollContent footer={result}>
+    <ScrollContent>
       <PageIntro title="When does a week start?" text="For booking a scan, a class or a visit." />
       <Card>
         <SectionLabel label="Week to look up" />
@@ -41,6 +37,11 @@ export function LookupByWeek({ pregnancy }: LookupByWeekProps): ReactNode {
           onChange={setSelectedWeek}
         />
       </Card>
+      <ResultCard
+        results={[{ label: `Week ${week} starts on`, value: formatDate(startDate) }]}
+        caption={`Its last day is ${formatLongWeekdayDate(endDate)}`}
+      />
+      <GuideLink week={week} />
     </ScrollContent>
   );
 }

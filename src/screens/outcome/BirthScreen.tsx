@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
+import sunriseImage from 'assets/illustrations/sunrise.webp';
 import { Button } from 'src/components/ui/Button';
+import { FillerIllustration } from 'src/components/ui/FillerIllustration';
 import { PageIntro } from 'src/components/ui/PageIntro';
 import { getBirthDateError } from 'src/domain/pregnancy';
 import { useActions, useStoreState } from 'src/hooks/useAppStore';
@@ -44,6 +46,7 @@ export function BirthScreen(): ReactNode {
           text="The weeks and the countdown will stop. Your data is kept, and you can undo this in Settings."
         />
         <DateField label="Birth date" value={birthDate} error={error} onChange={setBirthDate} />
+        <FillerIllustration source={sunriseImage} />
       </ScrollContent>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import Phone from 'lucide-react-native/icons/phone';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { BulletList } from 'src/components/ui/BulletList';
 import { Card } from 'src/components/ui/Card';
@@ -18,6 +18,7 @@ import { Screen } from 'src/screens/shared/Screen';
 import { ScrollContent } from 'src/screens/shared/ScrollContent';
 import { StackHeader } from 'src/screens/shared/StackHeader';
 import { SPACING } from 'src/theme/metrics';
+import { createStyleHook } from 'src/theme/useTheme';
 
 interface InstructionProps extends IconTileProps {
   title: string;
@@ -35,8 +36,9 @@ const GROUPS_AFTER_PREGNANCY = [
 ];
 
 function Instruction({ icon, tone, title, text, children }: InstructionProps): ReactNode {
+  const styles = useStyles();
   return (
-    <Card tone={tone}>
+    <Card tone={tone} style={tone === 'error' && styles.emergency}>
       <View style={styles.titleRow}>
         <Text role="heading" variant="heading" color={tone} style={styles.title}>
           {title}
@@ -84,7 +86,8 @@ export function WhenToCallScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
+  emergency: { borderWidth: 1, borderColor: colors.error },
   titleRow: { flexDirection: 'row', gap: SPACING.md },
   title: { flex: 1 },
-});
+}));

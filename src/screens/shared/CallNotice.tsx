@@ -8,6 +8,7 @@ import { Notice } from 'src/components/ui/Notice';
 import { TextButton } from 'src/components/ui/TextButton';
 import { useStoreState } from 'src/hooks/useAppStore';
 import { RADIUS, SPACING } from 'src/theme/metrics';
+import { useScreenSize } from 'src/theme/useScreenSize';
 import { createStyleHook } from 'src/theme/useTheme';
 
 import { CallButton } from './CallButton';
@@ -23,13 +24,18 @@ export function CallNotice({ title, text, isUrgent = false }: CallNoticeProps): 
   const styles = useStyles();
   const navigation = useNavigation();
   const hasProminentButton = useStoreState(state => isUrgent && state.contact !== null);
+  const { isNarrow } = useScreenSize();
   const tone = isUrgent ? 'error' : 'warning';
   const callButton = <CallButton tone={tone} isProminent={hasProminentButton} />;
   return (
     <View style={isUrgent && styles.urgentBorder}>
       <Notice title={title} text={text} tone={tone} icon={Phone}>
         {hasProminentButton && callButton}
-        <View style={[styles.links, hasProminentButton ? styles.centered : styles.indented]}>
+        <View
+          style={[
+            styles.links,
+            hasProminentButton || isNarrow ? styles.centered : styles.indented,
+          ]}>
           {!hasProminentButton && callButton}
           <TextButton
             label="When to call"
@@ -53,6 +59,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     marginTop: -SPACING.sm,
     marginBottom: -SPACING.md,
   },
-  centered: { justifyContent: 'center' },
+  centered: { justifyContent: 'center', marginHorizontal: -SPACING.sm },
   indented: { marginLeft: SPACING.xxl, marginRight: -SPACING.sm },
 }));

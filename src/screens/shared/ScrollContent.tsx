@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { BackgroundFade } from 'src/components/ui/BackgroundFade';
 import { PAGE_MARGIN, SPACING } from 'src/theme/metrics';
 import { useScreenSize } from 'src/theme/useScreenSize';
 
@@ -26,7 +27,12 @@ export function ScrollContent({ footer, children, ref }: ScrollContentProps): Re
         {children}
         {!isFooterPinned && footer}
       </ScrollView>
-      {isFooterPinned && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+      {isFooterPinned && (
+        <View style={[styles.footer, bottomPadding]}>
+          <BackgroundFade style={styles.fade} />
+          {footer}
+        </View>
+      )}
     </>
   );
 }
@@ -37,7 +43,8 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: PAGE_MARGIN,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
+    paddingBottom: SPACING.xl,
   },
-  footer: { gap: SPACING.md, paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.md, paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.xs },
+  fade: { top: -SPACING.xl, height: SPACING.xl },
 });

@@ -13,7 +13,7 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ overline, title, children }: TabHeaderProps): ReactNode {
-  const { isNarrow } = useScreenSize();
+  const { isNarrow, hasLargeText } = useScreenSize();
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
@@ -22,7 +22,7 @@ export function TabHeader({ overline, title, children }: TabHeaderProps): ReactN
         </Text>
         <Text
           role="heading"
-          variant={isNarrow ? 'titleSmall' : 'title'}
+          variant={isNarrow || hasLargeText ? 'titleSmall' : 'title'}
           maxFontSizeMultiplier={1.2}>
           {title}
         </Text>

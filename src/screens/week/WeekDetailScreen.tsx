@@ -16,6 +16,7 @@ import { useProgress, useTrackedPregnancy } from 'src/hooks/usePregnancy';
 import { BottomBar } from 'src/screens/shared/BottomBar';
 import { Screen } from 'src/screens/shared/Screen';
 import { StackHeader } from 'src/screens/shared/StackHeader';
+import { useScreenSize } from 'src/theme/useScreenSize';
 
 import { WeekPager } from './WeekPager';
 import { WeekStrip } from './WeekStrip';
@@ -26,6 +27,7 @@ export function WeekDetailScreen({ route }: WeekDetailScreenProps): ReactNode {
   const [week, setWeek] = useState(route.params.week);
   const pagerRef = useRef<FlashListRef<WeekContent>>(null);
   const { formatDateRange } = useDateFormatter();
+  const { isNarrow } = useScreenSize();
   const pregnancy = useTrackedPregnancy();
   const progress = useProgress();
   const guideWeek = progress?.guideWeek ?? null;
@@ -57,7 +59,7 @@ export function WeekDetailScreen({ route }: WeekDetailScreenProps): ReactNode {
           {guideWeek !== null && guideWeek !== week ? (
             <Button
               label="Back to this week"
-              icon={Undo2}
+              icon={isNarrow ? undefined : Undo2}
               isCompact
               onPress={() => selectWeek(guideWeek)}
             />

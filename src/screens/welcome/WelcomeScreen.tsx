@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import logoImage from 'assets/brand/logo.png';
+import { BulletList } from 'src/components/ui/BulletList';
 import { Button } from 'src/components/ui/Button';
 import { Card } from 'src/components/ui/Card';
 import { Illustration } from 'src/components/ui/Illustration';
@@ -20,6 +21,27 @@ import { useScreenSize } from 'src/theme/useScreenSize';
 interface WelcomeScreenProps {
   onAccept: () => void;
 }
+
+const FEATURES = [
+  {
+    icon: CalendarHeart,
+    tone: 'primary',
+    title: 'Know how far along you are',
+    subtitle: 'Six ways to work out your dates',
+  },
+  {
+    icon: Sprout,
+    tone: 'tertiary',
+    title: 'Follow each week',
+    subtitle: 'A short guide to all 40 of them',
+  },
+  {
+    icon: LockKeyhole,
+    tone: 'secondary',
+    title: 'Yours alone, no account',
+    subtitle: 'It all stays on this phone',
+  },
+] as const;
 
 export function WelcomeScreen({ onAccept }: WelcomeScreenProps): ReactNode {
   const { isShort } = useScreenSize();
@@ -42,26 +64,17 @@ export function WelcomeScreen({ onAccept }: WelcomeScreenProps): ReactNode {
             Your pregnancy, week by week.
           </Text>
         </View>
-        <Card style={styles.features}>
-          <ListRow
-            icon={CalendarHeart}
-            tone="primary"
-            title="Know how far along you are"
-            subtitle="Six ways to work out your dates"
-          />
-          <ListRow
-            icon={Sprout}
-            tone="tertiary"
-            title="Follow each week"
-            subtitle="A short guide to all 40 of them"
-          />
-          <ListRow
-            icon={LockKeyhole}
-            tone="secondary"
-            title="Yours alone"
-            subtitle="No account. It all stays on this phone"
-          />
-        </Card>
+        {isShort ? (
+          <Card>
+            <BulletList items={FEATURES.map(feature => feature.title)} />
+          </Card>
+        ) : (
+          <Card style={styles.features}>
+            {FEATURES.map(feature => (
+              <ListRow key={feature.title} {...feature} />
+            ))}
+          </Card>
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -1,9 +1,10 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from 'src/components/ui/Button';
 import type { DatePickerProps } from 'src/services/types';
+import { SPACING } from 'src/theme/metrics';
 import { useTheme } from 'src/theme/useTheme';
 
 import { getUtcPickerProps } from './utcPickerProps';
@@ -19,14 +20,16 @@ export function InlineDatePicker({
   const { colors, scheme } = useTheme();
   return (
     <>
-      <DateTimePicker
-        {...getUtcPickerProps(value ?? currentDate, onChange)}
-        accessibilityLabel={label}
-        display="inline"
-        accentColor={colors.primary}
-        themeVariant={scheme}
-        style={styles.calendar}
-      />
+      <View style={styles.container}>
+        <DateTimePicker
+          {...getUtcPickerProps(value ?? currentDate, onChange)}
+          accessibilityLabel={label}
+          display="inline"
+          accentColor={colors.primary}
+          themeVariant={scheme}
+          style={styles.calendar}
+        />
+      </View>
       {value === null && (
         <Button
           label={`Use today, ${formatDate(currentDate)}`}
@@ -40,5 +43,7 @@ export function InlineDatePicker({
 }
 
 const styles = StyleSheet.create({
-  calendar: { alignSelf: 'center' },
+  // The calendar needs 280 points, so it extends over the padding of the card around it.
+  container: { alignItems: 'center', marginHorizontal: -SPACING.lg },
+  calendar: { maxWidth: '100%' },
 });

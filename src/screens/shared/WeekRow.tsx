@@ -29,7 +29,7 @@ const LABEL_SUFFIXES: Record<WeekStatus, string> = {
 export function WeekRow({ content, status }: WeekRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { isNarrow } = useScreenSize();
+  const { isNarrow, hasLargeText } = useScreenSize();
   const { week, imageKey, sizeObject, summary } = content;
   const label = `Week ${week}${LABEL_SUFFIXES[status]}`;
   const isPast = status === 'past';
@@ -57,7 +57,7 @@ export function WeekRow({ content, status }: WeekRowProps): ReactNode {
           {summary}
         </Text>
       </View>
-      {!isNarrow && <Icon icon={ChevronRight} color="secondaryText" />}
+      {!isNarrow && !hasLargeText && <Icon icon={ChevronRight} color="secondaryText" />}
     </PressableScale>
   );
 }
