@@ -15,6 +15,8 @@ import {
 
 export const MAX_BACKUP_BYTES = 5_000_000;
 const BACKUP_FORMAT = 'tenmoon-backup';
+/** A UTF-8 decoder substitutes this character for bytes that it cannot decode. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
 
 function hasUniqueIds(rows: { id: string }[]): boolean {
   return new Set(rows.map(row => row.id)).size === rows.length;
@@ -53,17 +55,20 @@ export type BackupParseResult =
   { backup: Backup; error?: never } | { backup?: never; error: BackupError };
 
 export function serializeBackup(records: Records, exportedAt: Instant): string {
-  return JSON.stringify({
+  const json = JSON.stringify({
     format: BACKUP_FORMAT,
     version: FORMAT_VERSION,
     exportedAt,
     records: Object.fromEntries(RECORD_NAMES.map(name => [name, records[name]])),
   });
+  // Escaped, so that a literal one in a backup always indicates lost text.
+  return json.replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
 }
 
 function getSyntaxError(text: string): BackupError {
   if (text.includes('\u0000')) return 'notText';
-  return /^\{\s*("|$)/.test(text) ? 'truncated' : 'notBackup';
+  const startsAsJsonObject = /^\{\s*("|$)/.test(text);
+  return startsAsJsonObject || text.includes(`"${BACKUP_FORMAT}"`) ? 'truncated' : 'notBackup';
 }
 
 /** Accepts the file whole or not at all. */
@@ -80,6 +85,7 @@ export function parseBackup(fileText: string): BackupParseResult {
   if (typeof header.version === 'number' && header.version > FORMAT_VERSION) {
     return { error: 'newerVersion' };
   }
+  if (text.includes(REPLACEMENT_CHARACTER)) return { error: 'notText' };
 
   const { data: backup } = backupSchema.safeParse(json);
   if (!backup) return { error: 'invalidRecords' };
