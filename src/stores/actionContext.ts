@@ -21,17 +21,20 @@ export async function loadActionContext(services: Services): Promise<ActionConte
   // A write takes its value from memory when it runs, so it cannot restore a purged record.
   const queue = createWriteQueue(name => recordStorage.writeRecord(name, store.getState()[name]));
 
-  function setRecords(changes: Partial<Records>): void {
+  function setRecords(changes: Partial<Records>, repairedNames: RecordName[]): void {
     store.setState(state => ({
       ...changes,
-      corruptRecordNames: state.corruptRecordNames.filter(name => !(name in changes)),
+      corruptRecordNames: state.corruptRecordNames.filter(name => !repairedNames.includes(name)),
     }));
   }
 
   async function saveRecords(changes: Partial<Records>): Promise<void> {
-    setRecords(changes);
+    const changedNames = RECORD_NAMES.filter(name => name in changes);
+    // A running session hides the list that reports invalid sessions, so that report outlasts Finish.
+    const repairedNames = changedNames.filter(name => name !== 'kickSessions');
+    setRecords(changes, repairedNames);
     try {
-      await queue.flushRecords(RECORD_NAMES.filter(name => name in changes));
+      await queue.flushRecords(changedNames);
       store.setState({ saveError: null });
     } catch (error) {
       services.logError(error);
@@ -46,7 +49,7 @@ export async function loadActionContext(services: Services): Promise<ActionConte
       for (const name of names) {
         await recordStorage.purgeRecord(name);
         queue.cancelWrite(name);
-        setRecords({ [name]: EMPTY_RECORDS[name] });
+        setRecords({ [name]: EMPTY_RECORDS[name] }, [name]);
       }
     });
   }

@@ -8,6 +8,7 @@ import {
 import { RECORD_NAMES } from 'src/domain/records';
 import { renderReport } from 'src/report/renderReport';
 
+import { getAutoFinishChanges } from './kickActions';
 import type { ActionContext } from './types';
 import { selectWidgetSource } from './widgetSource';
 
@@ -57,15 +58,21 @@ export function createDataActions({
     restoreBackup({ records }) {
       const disclaimerAcceptedAt =
         records.settings.disclaimerAcceptedAt ?? store.getState().settings.disclaimerAcceptedAt;
-      return saveRecords({ ...records, settings: { ...records.settings, disclaimerAcceptedAt } });
+      store.setState({ corruptRecordNames: [] });
+      return saveRecords({
+        ...records,
+        ...getAutoFinishChanges(records, clock.getNow()),
+        settings: { ...records.settings, disclaimerAcceptedAt },
+      });
     },
 
     async deleteAllData() {
       await purgeRecords(RECORD_NAMES.filter(name => name !== 'settings'));
       await files.deleteTemporaryFiles();
       await widget.update(selectWidgetSource(store.getState()));
-      // Purging settings opens Welcome, which must not show while any data remains.
-      await purgeRecords(['settings']);
+      // Purging settings opens Welcome, which must not show while any data remains. The other
+      // records are purged again, because the user can save one during the two calls above.
+      await purgeRecords(RECORD_NAMES);
       store.setState({ saveError: null });
     },
   };

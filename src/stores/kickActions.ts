@@ -1,3 +1,4 @@
+import type { Instant } from 'src/domain/instant';
 import {
   autoFinishSession,
   createKickSession,
@@ -7,6 +8,7 @@ import {
   type FinishedKickSession,
   type RunningKickSession,
 } from 'src/domain/kicks';
+import type { Records } from 'src/domain/records';
 
 import { removeEntry, replaceEntry } from './entries';
 import { createTapDebouncer } from './tapDebouncer';
@@ -23,20 +25,25 @@ export interface KickActions {
   deleteKickSession(sessionId: string): void;
 }
 
+function getFinishChanges(records: Records, session: FinishedKickSession): Partial<Records> {
+  return { kickSessions: replaceEntry(records.kickSessions, session), kicks: [] };
+}
+
+/** Null unless records holds a running session that is past the 12-hour limit at now. */
+export function getAutoFinishChanges(records: Records, now: Instant): Partial<Records> | null {
+  const session = findRunningSession(records.kickSessions);
+  if (!session || !isSessionExpired(session, now)) return null;
+  return getFinishChanges(records, autoFinishSession(session, records.kicks));
+}
+
 export function createKickActions({ store, services, saveRecords }: ActionContext): KickActions {
   const { getState } = store;
   const { clock } = services;
   const acceptTap = createTapDebouncer(clock);
 
-  function saveFinishedSession(session: FinishedKickSession): void {
-    void saveRecords({ kickSessions: replaceEntry(getState().kickSessions, session), kicks: [] });
-  }
-
   function finishExpiredKickSession(): void {
-    const session = findRunningSession(getState().kickSessions);
-    if (session && isSessionExpired(session, clock.getNow())) {
-      saveFinishedSession(autoFinishSession(session, getState().kicks));
-    }
+    const changes = getAutoFinishChanges(getState(), clock.getNow());
+    if (changes) void saveRecords(changes);
   }
 
   /** Applies the 12-hour limit, then returns the session if it is still running. */
@@ -68,7 +75,9 @@ export function createKickActions({ store, services, saveRecords }: ActionContex
 
     finishKickSession() {
       const session = refreshRunningSession();
-      if (session) saveFinishedSession(finishSession(session, getState().kicks, clock.getNow()));
+      if (!session) return;
+      const finishedSession = finishSession(session, getState().kicks, clock.getNow());
+      void saveRecords(getFinishChanges(getState(), finishedSession));
     },
 
     setKickSessionNote(sessionId, text) {

@@ -14,7 +14,7 @@ export interface ClockState {
 export type SaveError = 'writeFailed' | 'overStorageLimit';
 
 export interface StoreState extends Records, ClockState {
-  /** Records that were invalid at launch and that the user has not changed since. */
+  /** Records that were invalid at launch and that their screens still report. */
   corruptRecordNames: RecordName[];
   saveError: SaveError | null;
 }
