@@ -1,6 +1,6 @@
 import { format } from 'node:util';
 
-import { AppState, DeviceEventEmitter, Linking } from 'react-native';
+import { AppState, DeviceEventEmitter, Linking, NativeModules } from 'react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(
@@ -26,6 +26,14 @@ AppState.addEventListener.mockImplementation((type, listener) =>
 Linking.addEventListener.mockImplementation((type, listener) =>
   DeviceEventEmitter.addListener(`Linking.${type}`, listener),
 );
+
+// On Android, importing the date picker library requires its four native modules.
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  NativeModules[`RNC${name}`] = { open: jest.fn(), dismiss: jest.fn() };
+}
+
+// React reads the clock for every component, and the preset's mock function retains each call.
+performance.now = Date.now;
 
 let consoleMessages = [];
 
