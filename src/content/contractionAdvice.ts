@@ -9,7 +9,7 @@ export const PRETERM_ADVICE = {
 
 export const TERM_ADVICE = {
   title: 'Think it may be labor?',
-  text: 'Call your midwife or doctor, day or night, whatever the timing.',
+  text: `${CALL_NOW}, day or night, whatever the timing.`,
 };
 
 export const ALWAYS_CALL_SIGNS = [

@@ -100,6 +100,7 @@ const US_KEY_DATES: KeyDate[] = [
   {
     title: 'Anti-D injection',
     category: 'treatment',
+    isConditional: true,
     startDay: 196,
     endDay: 202,
     description:
@@ -168,6 +169,7 @@ const UK_KEY_DATES: KeyDate[] = [
   {
     title: 'Cell-free DNA test',
     category: 'test',
+    isConditional: true,
     startDay: 70,
     endDay: OPEN_ENDED_END_DAY,
     bound: 'from',
@@ -185,6 +187,7 @@ const UK_KEY_DATES: KeyDate[] = [
   {
     title: 'Quad blood test',
     category: 'test',
+    isConditional: true,
     startDay: 100,
     endDay: 139,
     description: 'A screening test of your blood, offered if nuchal screening was not possible.',
@@ -208,6 +211,7 @@ const UK_KEY_DATES: KeyDate[] = [
   {
     title: 'Glucose test',
     category: 'test',
+    isConditional: true,
     startDay: 168,
     endDay: 202,
     description: 'A blood sugar test for gestational diabetes, offered if you have risk factors.',
@@ -215,6 +219,7 @@ const UK_KEY_DATES: KeyDate[] = [
   {
     title: 'Anti-D injection',
     category: 'treatment',
+    isConditional: true,
     startDay: 196,
     endDay: 216,
     description:
@@ -241,6 +246,7 @@ const UK_KEY_DATES: KeyDate[] = [
   {
     title: 'Second anti-D dose',
     category: 'treatment',
+    isConditional: true,
     startDay: 238,
     endDay: 244,
     description:
@@ -249,6 +255,7 @@ const UK_KEY_DATES: KeyDate[] = [
   {
     title: 'Group B strep test',
     category: 'test',
+    isConditional: true,
     startDay: 245,
     endDay: 265,
     description:

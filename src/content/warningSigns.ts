@@ -11,8 +11,14 @@ export const EMERGENCY_SIGNS = [
   'Chest pain',
   'Trouble breathing',
   'A seizure',
-  'Constant, sharp pain',
+  'Passing out or fainting',
+  'Sharp pain that is constant or comes with dizziness',
   'Feeling about to harm yourself or someone else',
+];
+
+export const LABOR_EMERGENCY_SIGNS = [
+  'The cord showing, or felt in your vagina',
+  'A strong urge to push',
 ];
 
 /** Reasons to call the midwife or doctor, in display order. */
@@ -28,13 +34,18 @@ export const URGENT_SIGN_GROUPS: WarningSignGroup[] = [
     isPregnancyOnly: true,
   },
   {
-    title: 'Bleeding and pain',
+    title: 'Bleeding or a fall',
+    signs: ['Bleeding or fluid leaking from your vagina', 'A fall or a blow to your belly'],
+    isPregnancyOnly: true,
+  },
+  {
+    title: 'Pain',
     signs: [
-      'Bleeding or fluid leaking from your vagina',
       'Belly pain that is severe or won’t go away',
       'Low belly pain on one side, especially at 4 to 12 weeks',
       'Pain at the tip of your shoulder',
-      'A headache that lasts or gets worse',
+      'Pain just below your ribs',
+      'A headache that is sudden, severe, lasting or getting worse',
       'A swollen, red or painful leg',
       'Pain when you pee',
     ],
@@ -60,9 +71,10 @@ export const URGENT_SIGN_GROUPS: WarningSignGroup[] = [
       'A fever of 100.4 °F (38 °C) or higher',
       'Changes in your vision',
       'A puffy or badly swollen face or hands',
-      'Dizziness or fainting',
+      'Sudden swelling of your feet or ankles',
+      'Dizziness or feeling faint',
       'A racing heart',
-      'Severe vomiting',
+      'Severe vomiting, or not keeping fluids down',
       'Extreme exhaustion',
       'Itchy palms or soles',
     ],
@@ -76,5 +88,20 @@ export const URGENT_SIGN_GROUPS: WarningSignGroup[] = [
       'Low mood or anxiety that feels like too much',
     ],
     isPregnancyOnly: false,
+  },
+];
+
+/** Stopped tracking does not imply that the pregnancy ended, so its signs move last and stay. */
+export const URGENT_SIGN_GROUPS_AFTER_PREGNANCY: WarningSignGroup[] = [
+  {
+    title: 'Bleeding',
+    signs: ['Bleeding that increases, or large clots', 'Discharge that smells bad'],
+    isPregnancyOnly: false,
+  },
+  ...URGENT_SIGN_GROUPS.filter(group => !group.isPregnancyOnly),
+  {
+    title: 'If you are pregnant',
+    signs: URGENT_SIGN_GROUPS.filter(group => group.isPregnancyOnly).flatMap(group => group.signs),
+    isPregnancyOnly: true,
   },
 ];

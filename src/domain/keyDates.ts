@@ -10,6 +10,8 @@ export interface KeyDate {
   /** Set when guidance gives only the start ('from') or only the end ('by') of the window. */
   bound?: 'from' | 'by';
   description: string;
+  /** Offered only to some, depending on blood type, risk or an earlier result. */
+  isConditional?: boolean;
   /** The months, 1 to 12, in which a seasonal vaccine is offered. */
   seasonMonths?: number[];
 }

@@ -1,13 +1,21 @@
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { daysInWeek, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import type { CalendarDate } from './calendarDate';
 import { getSessionDurationMs, type FinishedKickSession } from './kicks';
 import { getLocalDate } from './localTime';
-import { isBeforePregnancy, type Pregnancy } from './pregnancy';
+import {
+  getAgeAtInstant,
+  isBeforePregnancy,
+  isInEndedPregnancy,
+  type Pregnancy,
+} from './pregnancy';
 
-export const TIMED_KICK_COUNT = 10;
+const TIMED_KICK_COUNT = 10;
 const COUNTING_WINDOW_MS = 2 * millisecondsInHour;
 const COUNTING_START_AGE_DAYS = 196;
+
+export type KickAdviceType =
+  'general' | 'underTen' | 'lowCount' | 'autoFinishedUnderTen' | 'endedPregnancy';
 
 export interface KickChartBar {
   sessionId: string;
@@ -33,6 +41,22 @@ export function hasLowKickCount(session: FinishedKickSession): boolean {
   return timeToTenKicksMs === null
     ? getSessionDurationMs(session) >= COUNTING_WINDOW_MS
     : timeToTenKicksMs > COUNTING_WINDOW_MS;
+}
+
+export function getSessionAdviceType(
+  session: FinishedKickSession,
+  pregnancy: Pregnancy | null,
+  timeZone: string,
+): KickAdviceType {
+  if (pregnancy && isInEndedPregnancy(pregnancy, session.startedAt)) return 'endedPregnancy';
+  const age = getAgeAtInstant(pregnancy, session.startedAt, timeZone);
+  const isUnderTen = session.kickCount < TIMED_KICK_COUNT;
+  if (!isBeforeCountingAge(age && age.weeks * daysInWeek + age.days)) {
+    if (hasLowKickCount(session)) return 'lowCount';
+    // Auto-finishing shortens the session to its last kick, which must not withdraw the prompt.
+    if (isUnderTen && session.isAutoFinished) return 'autoFinishedUnderTen';
+  }
+  return isUnderTen ? 'underTen' : 'general';
 }
 
 /** Takes sessions newest first and returns bars oldest first, without earlier pregnancies. */

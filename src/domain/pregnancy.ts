@@ -31,7 +31,6 @@ export const pregnancySchema = datingInputSchema
   .transform(pregnancy => ({ ...pregnancy, ...getPregnancyDates(pregnancy) }));
 
 export type Pregnancy = z.infer<typeof pregnancySchema>;
-export type PregnancyOutcome = z.infer<typeof outcomeSchema>;
 
 export function createPregnancy(input: DatingInput, id: string, now: Instant): Pregnancy {
   return {
@@ -52,6 +51,12 @@ export function getTrackedPregnancy(pregnancy: Pregnancy | null): Pregnancy | nu
 
 export function getAgeOnDate(pregnancy: Pregnancy, date: CalendarDate): GestationalAge | null {
   return getGestationalAge(countDaysBetween(pregnancy.lmpEquivalent, date));
+}
+
+/** Whether instant precedes the latest recorded birth or stop, this pregnancy's or an earlier one's. */
+export function isInEndedPregnancy(pregnancy: Pregnancy, instant: Instant): boolean {
+  const endedAt = pregnancy.outcome?.recordedAt ?? pregnancy.previousPregnancyEndedAt;
+  return endedAt !== null && Date.parse(instant) < Date.parse(endedAt);
 }
 
 export function isBeforePregnancy(

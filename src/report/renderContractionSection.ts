@@ -89,8 +89,8 @@ const EMPTY_STATE = html`
 
 const SERIES_FOOTNOTE = html`
   <p class="footnote">
-    An interval runs from the start of the previous contraction to the start of this one. A long
-    pause begins a new series.
+    An interval runs from the start of the previous contraction to the start of this one. A gap of
+    over 30 minutes begins a new series.
   </p>
 `;
 

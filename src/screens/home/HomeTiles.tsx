@@ -50,7 +50,7 @@ export function HomeTiles({ pregnancy, progress }: HomeTilesProps): ReactNode {
               icon={CalendarDays}
               tone="secondary"
               label="Coming up"
-              title={nextKeyDate.title}
+              title={`${nextKeyDate.title}${nextKeyDate.isConditional ? ', if needed' : ''}`}
               detail={formatKeyDateWindow(nextKeyDate, formatter)}
               onPress={() =>
                 navigation.navigate('Tabs', { screen: 'Journey', params: { view: 'keyDates' } })

@@ -30,9 +30,11 @@ export function StoppedHome(): ReactNode {
       <EmptyState
         image={moonImage}
         title="Tracking is off"
-        text="There is nothing you need to do here. What you saved stays on this phone for as long as you like."
+        text="The weeks are put away. What you saved stays on this phone for as long as you like."
       />
-      <Footnote>You can call your midwife or doctor at any time.</Footnote>
+      <Footnote>
+        If you feel unwell or anything worries you, call your midwife or doctor at any hour.
+      </Footnote>
     </>
   );
 }

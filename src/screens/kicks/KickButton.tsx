@@ -1,5 +1,5 @@
 import Footprints from 'lucide-react-native/icons/footprints';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   clamp,
@@ -22,7 +22,7 @@ const MAX_DIAMETER = 280;
 /** The height that the rest of the counter screen takes, safe areas aside. */
 const RESERVED_HEIGHT = 512;
 
-export function KickButton(): ReactNode {
+export const KickButton = memo(function KickButton(): ReactNode {
   const styles = useStyles();
   const { recordKick } = useActions();
   const { playHaptic, logError } = useServices();
@@ -64,7 +64,7 @@ export function KickButton(): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },

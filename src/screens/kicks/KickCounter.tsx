@@ -9,7 +9,7 @@ import { Card } from 'src/components/ui/Card';
 import { Columns } from 'src/components/ui/Columns';
 import { Text } from 'src/components/ui/Text';
 import { useAnnouncement } from 'src/components/ui/useAnnouncement';
-import { LOW_COUNT_ADVICE, MOVEMENT_ADVICE } from 'src/content/kickAdvice';
+import { KICK_ADVICE } from 'src/content/kickAdvice';
 import { hasLowKickCount, isBeforeCountingAge } from 'src/domain/kickPattern';
 import { finishSession, type RunningKickSession } from 'src/domain/kicks';
 import { formatCount } from 'src/domain/text';
@@ -62,7 +62,7 @@ export function KickCounter({ session }: KickCounterProps): ReactNode {
       }>
       {/* The key resets the scroll offset, so the urgent prompt appears in view. */}
       <ScrollContent key={String(isUrgent)}>
-        {isUrgent && <CallNotice isUrgent {...LOW_COUNT_ADVICE} />}
+        {isUrgent && <CallNotice {...KICK_ADVICE.lowCount} />}
         <CorruptRecordNotice name="kicks" />
         <Card style={styles.totals}>
           <View
@@ -94,7 +94,7 @@ export function KickCounter({ session }: KickCounterProps): ReactNode {
           />
           <Button label="Finish" icon={CircleStop} variant="tonal" onPress={handleFinish} />
         </Columns>
-        {!isUrgent && <CallNotice {...MOVEMENT_ADVICE} />}
+        {!isUrgent && <CallNotice {...KICK_ADVICE.general} />}
         <EarlyCountingNotice />
       </ScrollContent>
     </Screen>

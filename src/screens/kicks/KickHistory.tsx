@@ -5,7 +5,7 @@ import socksImage from 'assets/illustrations/socks.webp';
 import stopwatchImage from 'assets/illustrations/stopwatch.webp';
 import { Button } from 'src/components/ui/Button';
 import { EmptyState } from 'src/components/ui/EmptyState';
-import { MOVEMENT_ADVICE, UNTRACKED_MOVEMENT_ADVICE } from 'src/content/kickAdvice';
+import { KICK_ADVICE } from 'src/content/kickAdvice';
 import { getFinishedSessions } from 'src/domain/kicks';
 import { useActions, useStoreState } from 'src/hooks/useAppStore';
 import { useHasPregnancyEnded } from 'src/hooks/usePregnancy';
@@ -64,7 +64,7 @@ export function KickHistory(): ReactNode {
           onPress={startKickSession}
         />
         <CorruptRecordNotice name="kickSessions" />
-        <CallNotice {...(hasEnded ? UNTRACKED_MOVEMENT_ADVICE : MOVEMENT_ADVICE)} />
+        <CallNotice {...KICK_ADVICE[hasEnded ? 'endedPregnancy' : 'general']} />
         <EarlyCountingNotice />
         {!hasEnded && <KickChart sessions={sessions} />}
       </EntryList>

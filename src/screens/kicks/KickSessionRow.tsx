@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PressableScale } from 'src/components/ui/PressableScale';
@@ -17,7 +17,9 @@ interface KickSessionRowProps {
   session: FinishedKickSession;
 }
 
-export function KickSessionRow({ session }: KickSessionRowProps): ReactNode {
+export const KickSessionRow = memo(function KickSessionRow({
+  session,
+}: KickSessionRowProps): ReactNode {
   const navigation = useNavigation();
   const deleteSession = useDeleteSession(session.id);
   const { dateText, timeText, spokenTimeText } = useSessionStart(session.startedAt);
@@ -46,7 +48,7 @@ export function KickSessionRow({ session }: KickSessionRowProps): ReactNode {
       </PressableScale>
     </SwipeToDelete>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg },

@@ -34,6 +34,13 @@ export function NoteField({ sessionId, initialText }: NoteFieldProps): ReactNode
     };
   }, []);
 
+  function handleChangeText(nextText: string): void {
+    const truncatedText = truncateText(nextText, MAX_NOTE_CODE_POINTS);
+    // Truncating after an insertion before the end would drop text that the user typed earlier.
+    const isInsertion = !nextText.startsWith(text) && nextText.endsWith(text.slice(-1));
+    if (truncatedText === nextText || !isInsertion) setText(truncatedText);
+  }
+
   return (
     <Card>
       <TextField
@@ -42,7 +49,7 @@ export function NoteField({ sessionId, initialText }: NoteFieldProps): ReactNode
         placeholder="Optional, such as “after dinner”"
         multiline
         value={text}
-        onChangeText={nextText => setText(truncateText(nextText, MAX_NOTE_CODE_POINTS))}
+        onChangeText={handleChangeText}
       />
     </Card>
   );

@@ -1,4 +1,3 @@
-import { weeksToDays } from 'date-fns/weeksToDays';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,16 +5,12 @@ import { Card } from 'src/components/ui/Card';
 import { Notice } from 'src/components/ui/Notice';
 import { Text } from 'src/components/ui/Text';
 import { Timeline } from 'src/components/ui/Timeline';
-import { LOW_COUNT_ADVICE, MOVEMENT_ADVICE, UNDER_TEN_ADVICE } from 'src/content/kickAdvice';
+import { KICK_ADVICE } from 'src/content/kickAdvice';
 import { formatSpokenDuration } from 'src/domain/duration';
-import {
-  getTimeToTenKicksMs,
-  hasLowKickCount,
-  isBeforeCountingAge,
-  TIMED_KICK_COUNT,
-} from 'src/domain/kickPattern';
+import { getSessionAdviceType, getTimeToTenKicksMs } from 'src/domain/kickPattern';
 import { getSessionDurationMs, type FinishedKickSession } from 'src/domain/kicks';
 import { formatCount } from 'src/domain/text';
+import { useStoreState } from 'src/hooks/useAppStore';
 import { useDateFormatter } from 'src/hooks/useDateFormatter';
 import { CallNotice } from 'src/screens/shared/CallNotice';
 import { createDurationStatistic, Statistics } from 'src/screens/shared/Statistics';
@@ -33,21 +28,16 @@ function describeKickTimes(kickOffsetsMs: number[]): string {
   return `Timeline of kicks, at ${kickOffsetsMs.map(formatSpokenDuration).join('; ')}`;
 }
 
-function SessionAdvice({ session }: SessionSummaryProps): ReactNode {
-  const { age } = useSessionStart(session.startedAt);
-  const wasEarly = isBeforeCountingAge(age && weeksToDays(age.weeks));
-  if (!wasEarly && hasLowKickCount(session)) return <CallNotice isUrgent {...LOW_COUNT_ADVICE} />;
-  return (
-    <CallNotice {...(session.kickCount < TIMED_KICK_COUNT ? UNDER_TEN_ADVICE : MOVEMENT_ADVICE)} />
-  );
-}
-
 export function SessionSummary({ session }: SessionSummaryProps): ReactNode {
   const { formatTime } = useDateFormatter();
   const { dateText, timeText, spokenTimeText } = useSessionStart(session.startedAt);
+  const advice = useStoreState(
+    ({ pregnancy, timeZone }) => KICK_ADVICE[getSessionAdviceType(session, pregnancy, timeZone)],
+  );
   const durationMs = getSessionDurationMs(session);
   return (
     <>
+      {advice.isUrgent && <CallNotice {...advice} />}
       <Card style={styles.card}>
         <View>
           <Text
@@ -70,7 +60,7 @@ export function SessionSummary({ session }: SessionSummaryProps): ReactNode {
           description={describeKickTimes(session.kickOffsetsMs)}
         />
       </Card>
-      <SessionAdvice session={session} />
+      {!advice.isUrgent && <CallNotice {...advice} />}
       {session.isAutoFinished && (
         <Notice
           tone="secondary"

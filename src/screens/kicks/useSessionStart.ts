@@ -1,13 +1,11 @@
 import type { Instant } from 'src/domain/instant';
 import { getAgeAtInstant } from 'src/domain/pregnancy';
-import type { GestationalAge } from 'src/domain/progress';
 import { formatAge, formatSpokenAge } from 'src/domain/progressText';
 import { useStoreState } from 'src/hooks/useAppStore';
 import { useDateFormatter } from 'src/hooks/useDateFormatter';
 import { useFormatEntryDate } from 'src/screens/shared/useFormatEntryDate';
 
 interface SessionStart {
-  age: GestationalAge | null;
   /** "Yesterday" */
   dateText: string;
   /** "8:12 PM · 30w 4d" */
@@ -22,7 +20,6 @@ export function useSessionStart(startedAt: Instant): SessionStart {
   const time = useDateFormatter().formatTime(startedAt);
   const age = getAgeAtInstant(pregnancy, startedAt, timeZone);
   return {
-    age,
     dateText: formatEntryDate(startedAt),
     timeText: age ? `${time} · ${formatAge(age)}` : time,
     spokenTimeText: age ? `${time}, at ${formatSpokenAge(age)}` : time,

@@ -10,7 +10,12 @@ import type { IconTileProps } from 'src/components/ui/IconTile';
 import { ListGroup } from 'src/components/ui/ListGroup';
 import { SectionLabel } from 'src/components/ui/SectionLabel';
 import { Text } from 'src/components/ui/Text';
-import { EMERGENCY_SIGNS, URGENT_SIGN_GROUPS } from 'src/content/warningSigns';
+import {
+  EMERGENCY_SIGNS,
+  LABOR_EMERGENCY_SIGNS,
+  URGENT_SIGN_GROUPS,
+  URGENT_SIGN_GROUPS_AFTER_PREGNANCY,
+} from 'src/content/warningSigns';
 import { useHasPregnancyEnded } from 'src/hooks/usePregnancy';
 import { CallButton } from 'src/screens/shared/CallButton';
 import { ContractionTimerRow } from 'src/screens/shared/ContractionTimerRow';
@@ -25,15 +30,6 @@ interface InstructionProps extends IconTileProps {
   text: string;
   children: ReactNode;
 }
-
-// Stopped tracking does not imply that the pregnancy ended, so these groups move last and stay.
-const GROUPS_AFTER_PREGNANCY = [
-  ...URGENT_SIGN_GROUPS.filter(group => !group.isPregnancyOnly),
-  {
-    title: 'If you are pregnant',
-    signs: URGENT_SIGN_GROUPS.filter(group => group.isPregnancyOnly).flatMap(group => group.signs),
-  },
-];
 
 function Instruction({ icon, tone, title, text, children }: InstructionProps): ReactNode {
   const styles = useStyles();
@@ -54,7 +50,11 @@ function Instruction({ icon, tone, title, text, children }: InstructionProps): R
 }
 
 export function WhenToCallScreen(): ReactNode {
-  const groups = useHasPregnancyEnded() ? GROUPS_AFTER_PREGNANCY : URGENT_SIGN_GROUPS;
+  const hasEnded = useHasPregnancyEnded();
+  const emergencySigns = hasEnded
+    ? EMERGENCY_SIGNS
+    : [...EMERGENCY_SIGNS, ...LABOR_EMERGENCY_SIGNS];
+  const groups = hasEnded ? URGENT_SIGN_GROUPS_AFTER_PREGNANCY : URGENT_SIGN_GROUPS;
   return (
     <Screen header={<StackHeader title="When to call" />}>
       <ScrollContent>
@@ -63,7 +63,7 @@ export function WhenToCallScreen(): ReactNode {
           tone="error"
           title="Call your local emergency number now"
           text="That is 911 in the US and 999 in the UK. Call for:">
-          <BulletList items={EMERGENCY_SIGNS} tone="error" />
+          <BulletList items={emergencySigns} tone="error" />
         </Instruction>
         <Instruction
           icon={Phone}
@@ -71,6 +71,10 @@ export function WhenToCallScreen(): ReactNode {
           title="Call your midwife or doctor now, day or night"
           text="Call for any sign below. This list is not complete, so call about anything else that worries you too.">
           <CallButton tone="warning" isProminent />
+          <Text variant="caption" color="warning">
+            No answer, or no midwife or doctor yet? Go to an emergency room or call your emergency
+            number. Say that you are or recently were pregnant.
+          </Text>
         </Instruction>
         {groups.map(({ title, signs }) => (
           <Card key={title}>

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { buildFinishedSession } from 'dev/samples/sampleRecords';
 import {
   buildPregnancyAtAge,
   buildRunningRecords,
@@ -10,6 +11,7 @@ import {
 import { openKicks, openSummary, skipTime } from 'test/timerScreens';
 import { advanceTime, pressButton } from 'test/userActions';
 
+const YESTERDAY = '2026-04-30T09:00:00.000Z';
 const MOVEMENT_ADVICE = /Moving less, or differently\?|movements slow or change/;
 const LOW_COUNT_PROMPT = /Call your midwife or doctor now.*fewer than 10 movements in 2 hours/;
 const UNDER_TEN_ADVICE = /call if you feel fewer than 10 in 2 hours/;
@@ -80,8 +82,9 @@ describe('the two-hour prompt', () => {
   it('is announced to a screen reader', async () => {
     await openKicks(buildRunningRecords(9, 119));
     await skipTime(60_000);
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
       expect.stringMatching(LOW_COUNT_PROMPT),
+      { queue: true },
     );
   });
 });
@@ -117,5 +120,26 @@ describe('the advice for before 28 weeks', () => {
   it('is absent at 28w 0d', async () => {
     await openKicks({ pregnancy: buildPregnancyAtAge(28, 0) });
     expect(screen.queryByText(EARLY_COUNTING_TITLE)).toBeNull();
+  });
+});
+
+describe('a past session under ten kicks', () => {
+  it('prompts a call when it was left running until it finished by itself', async () => {
+    await openKicks({
+      kickSessions: [{ ...buildFinishedSession(YESTERDAY, 3, 20), isAutoFinished: true }],
+    });
+    await pressButton(/^Yesterday/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/call your midwife or doctor now/);
+  });
+
+  it('shows no urgent prompt after its pregnancy has ended', async () => {
+    const outcome = { type: 'stopped', recordedAt: '2026-05-01T08:00:00.000Z' };
+    await openKicks({
+      pregnancy: buildPregnancyAtAge(30, 0, { outcome }),
+      kickSessions: [buildFinishedSession(YESTERDAY, 3, 130)],
+    });
+    await pressButton(/^Yesterday/);
+    expect(screen.getByText('If you are pregnant')).toBeOnTheScreen();
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 });

@@ -92,4 +92,11 @@ describe('the note', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('a'.repeat(expectedLength));
     expect(screen.getByText(`${expectedLength} of 200`)).toBeOnTheScreen();
   });
+
+  it('keeps its end when text is inserted past the limit', async () => {
+    const fullNote = `${'a'.repeat(199)}z`;
+    await openPastSession({ note: fullNote });
+    await enterText('Note', `b${fullNote}`);
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue(fullNote);
+  });
 });
