@@ -146,7 +146,8 @@ const config: ExpoConfig = {
     './plugins/withWidgetPrivacyManifest',
     ['expo-widgets', iosWidgetOptions],
     ['./plugins/withAppGroupBackupExclusion', { groupIdentifier: APP_GROUP_ID }],
-    './plugins/withSceneLifecycle',
+    // An app built with Xcode 27 crashes at launch without the UIScene lifecycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['react-native-android-widget', androidWidgetOptions],
     './plugins/withoutWidgetImageProvider',
     './plugins/withReleaseManifest',

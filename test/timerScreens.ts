@@ -53,7 +53,7 @@ export async function skipTime(durationMs) {
 
 /** Reanimated cannot measure under Jest, so this fires the event that ends a full swipe. */
 export async function swipeRow(label) {
-  await fireEventAsync(screen.getByLabelText(label), 'swipeableOpen', 'left');
+  await fireEventAsync(screen.getByLabelText(label), 'swipeableWillOpen', 'left');
   await advanceTime(0);
 }
 

@@ -1,6 +1,8 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
+import { TAB_ROLE } from 'src/components/ui/tabRole';
+
 /** Runs the timers and promises that fall due within durationMs. */
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -12,7 +14,7 @@ async function pressControl(role, name) {
 }
 
 export const pressButton = name => pressControl('button', name);
-export const selectTab = name => pressControl('tab', name);
+export const selectTab = name => pressControl(TAB_ROLE, name);
 export const selectOption = name => pressControl('radio', name);
 
 /** Also sets a date, as YYYY-MM-DD, in the test date picker. */

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
@@ -16,6 +17,7 @@ export function ThemeProvider({ theme, children }: ThemeProviderProps): ReactNod
   return (
     <ColorSchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <NavigationBar style="auto" />
       {children}
     </ColorSchemeContext>
   );

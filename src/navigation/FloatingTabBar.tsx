@@ -13,6 +13,7 @@ import { BackgroundFade } from 'src/components/ui/BackgroundFade';
 import { GradientFill } from 'src/components/ui/GradientFill';
 import { Icon } from 'src/components/ui/Icon';
 import { PressableScale } from 'src/components/ui/PressableScale';
+import { TAB_ROLE } from 'src/components/ui/tabRole';
 import { Text } from 'src/components/ui/Text';
 import { RADIUS, SPACING } from 'src/theme/metrics';
 import { createStyleHook } from 'src/theme/useTheme';
@@ -39,7 +40,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
           return (
             <PressableScale
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={name}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name, undefined, { merge: true })}

@@ -27,6 +27,7 @@ export interface DatePickerProps {
   value: CalendarDate | null;
   /** The date that the calendar opens on while value is null. */
   currentDate: CalendarDate;
+  timeZone: string;
   formatDate: (date: CalendarDate) => string;
   onChange: (date: CalendarDate) => void;
 }
@@ -36,12 +37,14 @@ export interface DialogText {
   message: string;
 }
 
-export interface Confirmation extends DialogText {
+interface Confirmation extends DialogText {
   confirmLabel: string;
+  /** Defaults to 'destructive'. */
+  confirmStyle?: 'default' | 'destructive';
 }
 
 export interface Dialogs {
-  /** Asks before a destructive action. Resolves to false when cancelled or dismissed. */
+  /** Resolves to false when cancelled or dismissed. */
   confirmAction(confirmation: Confirmation): Promise<boolean>;
   showMessage(text: DialogText): void;
 }

@@ -8,25 +8,26 @@ import { createStyleHook } from 'src/theme/useTheme';
 import { Icon } from './Icon';
 
 interface SwipeToDeleteProps {
-  onDelete: () => void;
+  /** Asks for confirmation and resolves when the user has answered. */
+  onDelete: () => Promise<unknown>;
   children: ReactNode;
 }
 
-/** The row closes as soon as it has opened, so a recycled list cell is never left open. */
+/** The row closes whatever the answer, so a recycled list cell is never left open. */
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
-  function handleOpen(): void {
+  async function handleOpen(): Promise<void> {
+    await onDelete();
     swipeableRef.current?.close();
-    onDelete();
   }
 
   return (
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpen={handleOpen}
+      onSwipeableWillOpen={handleOpen}
       childrenContainerStyle={styles.content}
       renderRightActions={() => (
         <View style={styles.action}>

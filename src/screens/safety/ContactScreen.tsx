@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -17,22 +16,35 @@ import { SPACING } from 'src/theme/metrics';
 
 import { useDiscardGuard } from './useDiscardGuard';
 
+function getFieldError(fieldName: keyof Contact, text: string): string | undefined {
+  return contactSchema.shape[fieldName].safeParse(text).error?.issues[0]?.message;
+}
+
 export function ContactScreen(): ReactNode {
   const contact = useStoreState(state => state.contact);
   const { setContact } = useActions();
   const { dialogs } = useServices();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(contactSchema),
     defaultValues: contact ?? { name: '', phoneNumber: '' },
   });
-  const { field: nameField } = useController({ control, name: 'name' });
-  const { field: numberField } = useController({ control, name: 'phoneNumber' });
+  const { field: nameField } = useController({
+    control,
+    name: 'name',
+    rules: { validate: text => getFieldError('name', text) },
+  });
+  const { field: numberField } = useController({
+    control,
+    name: 'phoneNumber',
+    rules: { validate: text => getFieldError('phoneNumber', text) },
+  });
   const closeScreen = useDiscardGuard(formState.isDirty);
 
   function saveContact(nextContact: Contact | null): void {
     setContact(nextContact);
     closeScreen();
   }
+
+  const handleSave = handleSubmit(values => saveContact(contactSchema.parse(values)));
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await dialogs.confirmAction({
@@ -45,7 +57,7 @@ export function ContactScreen(): ReactNode {
 
   return (
     <Screen header={<StackHeader title="Who to call" />}>
-      <ScrollContent footer={<Button label="Save" onPress={handleSubmit(saveContact)} />}>
+      <ScrollContent footer={<Button label="Save" onPress={handleSave} />}>
         <PageIntro
           title="One tap away"
           text="Save the number your midwife or doctor asked you to use day and night."

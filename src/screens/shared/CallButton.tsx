@@ -23,7 +23,7 @@ export function CallButton({ tone, isProminent }: CallButtonProps): ReactNode {
     openUrl(`tel:${getDialableNumber(phoneNumber)}`).catch(() =>
       dialogs.showMessage({
         title: phoneNumber,
-        message: 'This device didn’t place the call. Dial this number from a phone.',
+        message: 'No call was placed. You can dial this number from any phone.',
       }),
     );
   }

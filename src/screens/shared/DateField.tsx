@@ -18,6 +18,7 @@ export function DateField({ label, value, error, onChange }: DateFieldProps): Re
   const { DatePicker } = useServices();
   const { formatDate } = useDateFormatter();
   const currentDate = useStoreState(state => state.currentDate);
+  const timeZone = useStoreState(state => state.timeZone);
   return (
     <Card>
       <SectionLabel label={label} />
@@ -25,6 +26,7 @@ export function DateField({ label, value, error, onChange }: DateFieldProps): Re
         label={label}
         value={value}
         currentDate={currentDate}
+        timeZone={timeZone}
         formatDate={formatDate}
         onChange={onChange}
       />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { GradientFill } from 'src/components/ui/GradientFill';
 import { PressableScale } from 'src/components/ui/PressableScale';
+import { TAB_ROLE } from 'src/components/ui/tabRole';
 import { Text } from 'src/components/ui/Text';
 import { clampGuideWeek, LAST_GUIDE_WEEK } from 'src/domain/progress';
 import { MIN_TARGET_SIZE, PAGE_MARGIN, RADIUS, SPACING } from 'src/theme/metrics';
@@ -35,7 +36,7 @@ export function WeekStrip({ selectedWeek, currentWeek, onSelect }: WeekStripProp
         return (
           <PressableScale
             key={week}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={`Week ${week}${isCurrent ? ', this week' : ''}`}
             aria-selected={isSelected}
             onPress={() => onSelect(week)}

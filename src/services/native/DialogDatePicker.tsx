@@ -9,22 +9,17 @@ import type { DatePickerProps } from 'src/services/types';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from 'src/theme/metrics';
 import { createStyleHook } from 'src/theme/useTheme';
 
-import { getUtcPickerProps } from './utcPickerProps';
+import { getNativePickerProps } from './nativePickerProps';
 
 /** A field that opens Android's date dialog. Cancelling the dialog keeps value. */
-export function DialogDatePicker({
-  label,
-  value,
-  currentDate,
-  formatDate,
-  onChange,
-}: DatePickerProps): ReactNode {
+export function DialogDatePicker(props: DatePickerProps): ReactNode {
+  const { label, value, formatDate } = props;
   const styles = useStyles();
   const text = value === null ? 'Choose a date' : formatDate(value);
   return (
     <PressableScale
       aria-label={`${label}, ${text}`}
-      onPress={() => DateTimePickerAndroid.open(getUtcPickerProps(value ?? currentDate, onChange))}
+      onPress={() => DateTimePickerAndroid.open(getNativePickerProps(props))}
       style={styles.field}>
       <Text variant="bodyStrong" color="primary" style={styles.text}>
         {text}

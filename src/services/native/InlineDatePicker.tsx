@@ -7,22 +7,17 @@ import type { DatePickerProps } from 'src/services/types';
 import { SPACING } from 'src/theme/metrics';
 import { useTheme } from 'src/theme/useTheme';
 
-import { getUtcPickerProps } from './utcPickerProps';
+import { getNativePickerProps } from './nativePickerProps';
 
 /** The iOS calendar always shows a selection and emits no event for it, so a button confirms it. */
-export function InlineDatePicker({
-  label,
-  value,
-  currentDate,
-  formatDate,
-  onChange,
-}: DatePickerProps): ReactNode {
+export function InlineDatePicker(props: DatePickerProps): ReactNode {
+  const { label, value, currentDate, formatDate, onChange } = props;
   const { colors, scheme } = useTheme();
   return (
     <>
       <View style={styles.container}>
         <DateTimePicker
-          {...getUtcPickerProps(value ?? currentDate, onChange)}
+          {...getNativePickerProps(props)}
           accessibilityLabel={label}
           display="inline"
           accentColor={colors.primary}
