@@ -22,4 +22,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+  // A worker retains the modules of each test file that it has run.
+  workerIdleMemoryLimit: '1GB',
+};

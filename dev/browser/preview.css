@@ -86,6 +86,6 @@ dialog button {
 }
 
 dialog button + button {
-  background: var(--error);
+  background: var(--primary);
   color: var(--onError);
 }

@@ -1,7 +1,9 @@
+import { Asset } from 'expo-asset';
 import { Dimensions } from 'react-native';
 
-import { COLORS, type ColorToken } from 'src/theme/colors';
+import logoImage from 'assets/brand/logo.png';
 import type { Services } from 'src/services/types';
+import { COLORS, type ColorToken } from 'src/theme/colors';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDialogs } from './dialogs';
@@ -23,6 +25,12 @@ function applyFontScale(): void {
 
 /** Styles the page and returns stand-ins for the services that a browser lacks. */
 export function setUpBrowser(): Partial<Services> {
+  document.head.append(
+    Object.assign(document.createElement('link'), {
+      rel: 'icon',
+      href: Asset.fromModule(logoImage).uri,
+    }),
+  );
   defineColorVariables();
   applyFontScale();
   Dimensions.addEventListener('change', applyFontScale);

@@ -40,7 +40,7 @@ function getFirstDateField(locale: string): string | undefined {
  * The locale decides only the field order and the clock format. Formatting whole dates in it would
  * print a Buddhist year in th-TH and a numeric month in cs-CZ.
  */
-export function createDateFormatter(locale: string, timeZone: string): DateFormatter {
+function createDateFormatter(locale: string, timeZone: string): DateFormatter {
   const firstField = getFirstDateField(locale);
   const timeFormat = new Intl.DateTimeFormat(locale, {
     hour: 'numeric',
@@ -75,4 +75,14 @@ export function createDateFormatter(locale: string, timeZone: string): DateForma
       `${formatMonthDay(startDate)} – ${formatMonthDay(endDate)}`,
     formatTime: instant => timeFormat.format(new Date(instant)),
   };
+}
+
+// Shared, so that a list row or a widget entry constructs no Intl.DateTimeFormat of its own.
+const formattersByKey = new Map<string, DateFormatter>();
+
+export function getDateFormatter(locale: string, timeZone: string): DateFormatter {
+  const key = `${locale} ${timeZone}`;
+  const formatter = formattersByKey.get(key) ?? createDateFormatter(locale, timeZone);
+  formattersByKey.set(key, formatter);
+  return formatter;
 }

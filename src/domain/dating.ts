@@ -41,7 +41,7 @@ export function isDatingInputComplete(input: DatingInput): boolean {
 }
 
 /** Every method states the gestational age on inputDate; all dating follows from that number. */
-export function getAgeDaysOnInputDate(input: DatingInput): number {
+function getAgeDaysOnInputDate(input: DatingInput): number {
   switch (input.method) {
     case 'lmp':
       return DEFAULT_CYCLE_LENGTH_DAYS - (input.cycleLengthDays ?? DEFAULT_CYCLE_LENGTH_DAYS);

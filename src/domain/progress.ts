@@ -47,7 +47,7 @@ export function getGestationalAge(gestationalAgeDays: number): GestationalAge | 
   };
 }
 
-export function getTrimester(gestationalAgeDays: number): Trimester {
+function getTrimester(gestationalAgeDays: number): Trimester {
   if (gestationalAgeDays < 98) return 1;
   return gestationalAgeDays < 196 ? 2 : 3;
 }

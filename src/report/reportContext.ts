@@ -1,5 +1,5 @@
 import { addCalendarDays, type CalendarDate } from 'src/domain/calendarDate';
-import { createDateFormatter, type DateFormatter } from 'src/domain/dateFormatter';
+import { getDateFormatter, type DateFormatter } from 'src/domain/dateFormatter';
 import type { Instant } from 'src/domain/instant';
 import { getLocalDate, getStartOfLocalDay } from 'src/domain/localTime';
 import { isBeforePregnancy } from 'src/domain/pregnancy';
@@ -27,7 +27,7 @@ export function createReportContext(source: ReportSource): ReportContext {
     ...source,
     startDate: addCalendarDays(currentDate, 1 - REPORT_DAY_COUNT),
     currentDate,
-    formatter: createDateFormatter(source.locale, source.timeZone),
+    formatter: getDateFormatter(source.locale, source.timeZone),
   };
 }
 

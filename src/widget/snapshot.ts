@@ -1,5 +1,5 @@
 import type { CalendarDate } from 'src/domain/calendarDate';
-import { createDateFormatter } from 'src/domain/dateFormatter';
+import { getDateFormatter } from 'src/domain/dateFormatter';
 import type { Pregnancy } from 'src/domain/pregnancy';
 import { getPregnancyProgress } from 'src/domain/progress';
 import {
@@ -76,7 +76,7 @@ function getMessageSnapshot(
 
 /** Correct on any day, because it displays neither an age nor a countdown. */
 export function getDueDateSnapshot(source: WidgetSource, dueDate: CalendarDate): MessageSnapshot {
-  const detail = createDateFormatter(source.locale, source.timeZone).formatDate(dueDate);
+  const detail = getDateFormatter(source.locale, source.timeZone).formatDate(dueDate);
   return getMessageSnapshot(source, { icon: 'calendar', title: 'Due date', detail });
 }
 
@@ -89,14 +89,14 @@ export function getUnavailableSnapshot(currentDate: CalendarDate): MessageSnapsh
 }
 
 function getBirthSnapshot(source: WidgetSource, birthDate: CalendarDate): MessageSnapshot {
-  const detail = createDateFormatter(source.locale, source.timeZone).formatDate(birthDate);
+  const detail = getDateFormatter(source.locale, source.timeZone).formatDate(birthDate);
   return getMessageSnapshot(source, { icon: 'moon', title: 'Born', detail });
 }
 
 function getTrackingSnapshot(source: WidgetSource, dueDate: CalendarDate): WidgetSnapshot {
   const { age, daysToGo, percent, trimester } = getPregnancyProgress(dueDate, source.currentDate);
   if (!age) return getDueDateSnapshot(source, dueDate);
-  const { formatMonthDay } = createDateFormatter(source.locale, source.timeZone);
+  const { formatMonthDay } = getDateFormatter(source.locale, source.timeZone);
   const countdownParts = formatCountdown(daysToGo).split(' · ');
   return {
     type: 'progress',

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from 'src/components/ui/IconButton';
@@ -13,10 +13,6 @@ import { EntryTexts } from 'src/screens/shared/EntryTexts';
 import { useFormatEntryDate } from 'src/screens/shared/useFormatEntryDate';
 import { SPACING } from 'src/theme/metrics';
 
-interface ContractionRowProps {
-  contraction: ContractionWithInterval;
-}
-
 function describeTiming(
   { startedAt, endedAt, intervalMs }: ContractionWithInterval,
   formatMs: (durationMs: number) => string,
@@ -27,7 +23,10 @@ function describeTiming(
   ];
 }
 
-export function ContractionRow({ contraction }: ContractionRowProps): ReactNode {
+/** The props are primitives, so rows skip rendering when the intervals are recomputed. */
+export const ContractionRow = memo(function ContractionRow(
+  contraction: ContractionWithInterval,
+): ReactNode {
   const { dialogs } = useServices();
   const { deleteContraction } = useActions();
   const formatEntryDate = useFormatEntryDate();
@@ -69,7 +68,7 @@ export function ContractionRow({ contraction }: ContractionRowProps): ReactNode 
       </View>
     </SwipeToDelete>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -54,7 +54,7 @@ export function ContractionsScreen(): ReactNode {
         ref={listRef}
         label="Contractions"
         entries={contractions}
-        renderEntry={contraction => <ContractionRow contraction={contraction} />}
+        renderEntry={contraction => <ContractionRow {...contraction} />}
         emptyState={
           <EmptyState
             isCompact

@@ -58,7 +58,8 @@ export function LastHourCard({ contractions }: LastHourCardProps): ReactNode {
         description={`Timeline of ${formatCount(count, 'contraction')} in the last hour`}
       />
       <Text variant="caption" color="secondaryText">
-        Time apart is from start to start. A gap of over 30 minutes begins a new series.
+        Time apart is from start to start. A gap of over 30 minutes begins a new series. A timer
+        can’t tell whether this is labor.
       </Text>
     </Card>
   );

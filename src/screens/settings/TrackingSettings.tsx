@@ -23,6 +23,7 @@ export function TrackingSettings(): ReactNode {
       title: 'Track this pregnancy again?',
       message: 'Tenmoon and its widget will show your weeks, sizes and countdown.',
       confirmLabel: 'Resume',
+      confirmStyle: 'default',
     });
     if (isConfirmed) resumeTracking();
   }

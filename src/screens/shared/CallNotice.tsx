@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import Phone from 'lucide-react-native/icons/phone';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Notice } from 'src/components/ui/Notice';
@@ -20,7 +20,11 @@ interface CallNoticeProps {
 }
 
 /** Advice to call, with the dialer and the list of warning signs one tap away. */
-export function CallNotice({ title, text, isUrgent = false }: CallNoticeProps): ReactNode {
+export const CallNotice = memo(function CallNotice({
+  title,
+  text,
+  isUrgent = false,
+}: CallNoticeProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const hasProminentButton = useStoreState(state => isUrgent && state.contact !== null);
@@ -47,7 +51,7 @@ export function CallNotice({ title, text, isUrgent = false }: CallNoticeProps): 
       </Notice>
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   urgentBorder: { borderWidth: 2, borderColor: colors.error, borderRadius: RADIUS.card + 2 },

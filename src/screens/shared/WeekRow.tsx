@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from 'src/components/ui/Icon';
@@ -26,7 +26,7 @@ const LABEL_SUFFIXES: Record<WeekStatus, string> = {
   upcoming: '',
 };
 
-export function WeekRow({ content, status }: WeekRowProps): ReactNode {
+export const WeekRow = memo(function WeekRow({ content, status }: WeekRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { isNarrow, hasLargeText } = useScreenSize();
@@ -36,7 +36,7 @@ export function WeekRow({ content, status }: WeekRowProps): ReactNode {
   const isHighlighted = status === 'current' || status === 'nearest';
   return (
     <PressableScale
-      aria-label={`${label}, ${sizeObject}, ${summary}`}
+      aria-label={`${label}${isPast ? ', past' : ''}, ${sizeObject}, ${summary}`}
       onPress={() => navigation.navigate('WeekDetail', { week })}
       style={[styles.row, isHighlighted ? styles.highlighted : styles[status]]}>
       <View style={isPast && styles.dimmed}>
@@ -60,7 +60,7 @@ export function WeekRow({ content, status }: WeekRowProps): ReactNode {
       {!isNarrow && !hasLargeText && <Icon icon={ChevronRight} color="secondaryText" />}
     </PressableScale>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
   row: {
