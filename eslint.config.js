@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**', 'benchmark/**'];
+const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**', 'benchmark/**', 'playwright.config.ts'];
 
 // A directory under src may import only from the directories after it.
 const LAYERS = [

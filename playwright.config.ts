@@ -27,7 +27,11 @@ export default defineConfig({
     isMobile: true,
     locale: 'en-US',
     timezoneId: 'America/New_York',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      // Phones do not hint glyphs, and hinting changes where lines break.
+      args: ['--font-render-hinting=none'],
+    },
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },

@@ -1,6 +1,5 @@
 import { test } from '@playwright/test';
 
-import { emulateFontScale } from './support/largeText';
 import { openState, STATES } from './support/states';
 
 const DEVICES = [
@@ -13,7 +12,7 @@ const DEVICES = [
 // Covers list layout and image decoding, which expose no completion event.
 const SETTLE_TIMEOUT_MS = 500;
 
-for (const { name: deviceName, width, height, insets, fontScale } of DEVICES) {
+for (const { name: deviceName, width, height, insets, fontScale = 1 } of DEVICES) {
   test.describe(deviceName, () => {
     test.use({ viewport: { width, height } });
 
@@ -21,8 +20,9 @@ for (const { name: deviceName, width, height, insets, fontScale } of DEVICES) {
       test(state.name, async ({ page, context }) => {
         const session = await context.newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-        if (fontScale) await emulateFontScale(page, fontScale);
+        await page.addInitScript(scale => sessionStorage.setItem('fontScale', scale), fontScale);
         await openState(page, state);
+        await page.evaluate(() => document.activeElement.blur());
         for (const colorScheme of ['light', 'dark']) {
           await page.emulateMedia({ colorScheme });
           await page.waitForTimeout(SETTLE_TIMEOUT_MS);

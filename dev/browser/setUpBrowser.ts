@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { Dimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 
 import logoImage from 'assets/brand/logo.png';
 import type { Services } from 'src/services/types';
@@ -34,6 +34,9 @@ export function setUpBrowser(): Partial<Services> {
   defineColorVariables();
   applyFontScale();
   Dimensions.addEventListener('change', applyFontScale);
+  // react-native-web implements only the variant without options.
+  AccessibilityInfo.announceForAccessibilityWithOptions =
+    AccessibilityInfo.announceForAccessibility;
   const sampleName = new URLSearchParams(location.search).get('sample');
   return {
     DatePicker: BrowserDatePicker,

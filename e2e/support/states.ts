@@ -83,7 +83,7 @@ export const STATES = [
   ['key-dates-us', 'week-23', ...KEY_DATES],
   ['key-dates-uk', 'imperial', ...KEY_DATES, [selectOption, 'Typical UK']],
   ['key-dates-no-dates', 'no-dates', ...KEY_DATES],
-  ['week', 'week-23', CURRENT_WEEK, [pressButton, 'Next week']],
+  ['week', 'week-23', JOURNEY, [pressButton, 'Week 24,']],
   ['week-early', 'week-2', CURRENT_WEEK],
   ['week-imperial', 'imperial', CURRENT_WEEK],
   ['week-no-dates', 'no-dates', JOURNEY, [pressButton, 'Week 1,']],
