@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { WEEKS } from 'src/content/weeks';
 
-import { openPreview, pressButton, selectTab } from './support/preview';
+import { enterText, openPreview, pressButton, selectTab } from './support/preview';
 import { swipeLeft, swipeRight } from './support/touch';
 
 async function openJourney(page, sample) {
@@ -75,6 +75,19 @@ for (const sample of ['week-2', 'week-23', 'week-30', 'due-today']) {
     await expect(page.getByRole('button', { name: 'This week' })).toBeInViewport({ ratio: 1 });
   });
 }
+
+test('Journey scrolls to the new current week after a dates edit', async ({ page }) => {
+  await openJourney(page, 'week-5');
+  await selectTab(page, 'Home');
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Edit dates');
+  await enterText(page, 'First day of last period', '2026-01-01');
+  await pressButton(page, 'Save');
+  await selectTab(page, 'Journey');
+  await expect(page.getByRole('button', { name: 'Week 23 · This week' })).toBeInViewport({
+    ratio: 1,
+  });
+});
 
 test('every summary fits one line at 390 points', async ({ page }) => {
   await openJourney(page, 'no-dates');

@@ -27,10 +27,10 @@ export const CONTRACTION_ALERT_TEXTS: Record<ContractionAlert, { title: string; 
   },
   fiveMinutesApart: {
     title: CALL_NOW,
-    text: 'In the last hour, you timed contractions 5 minutes apart or closer.',
+    text: 'In the last hour, at least two contractions came 5 minutes apart or closer.',
   },
   sevenMinutesApart: {
     title: 'Given birth before? Call now',
-    text: 'In the last hour, you timed contractions 7 minutes apart or closer. With a first birth too, call your midwife or doctor if you think it may be labor.',
+    text: 'In the last hour, at least two contractions came 7 minutes apart or closer. With a first birth too, call your midwife or doctor if you think it may be labor.',
   },
 };

@@ -42,7 +42,7 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 // Large type scales less than reading text, as the system's own text styles do.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  display: 1.25,
+  display: 1.1,
   displaySmall: 1.25,
   title: 1.4,
   titleSmall: 1.6,

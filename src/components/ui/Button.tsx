@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { ColorToken } from 'src/theme/colors';
 import { CONTROL_HEIGHT, MIN_TARGET_SIZE, RADIUS, SPACING } from 'src/theme/metrics';
+import { useScreenSize } from 'src/theme/useScreenSize';
 import { createStyleHook } from 'src/theme/useTheme';
 
 import { GradientFill } from './GradientFill';
@@ -39,6 +40,7 @@ export function Button({
   disabled = false,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
+  const { hasLargeText } = useScreenSize();
   const appearance = disabled ? 'disabled' : variant;
   const color = CONTENT_COLORS[appearance];
   return (
@@ -48,7 +50,7 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, isCompact && styles.compact, styles[appearance]]}>
       {appearance === 'primary' && <GradientFill borderRadius={RADIUS.button} />}
-      {icon && <Icon icon={icon} color={color} size={18} />}
+      {icon && !hasLargeText && <Icon icon={icon} color={color} size={18} />}
       <Text
         variant={isCompact ? 'rowStrong' : 'bodyStrong'}
         color={color}

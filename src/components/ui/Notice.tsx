@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from 'src/theme/colors';
 import { SPACING } from 'src/theme/metrics';
+import { useScreenSize } from 'src/theme/useScreenSize';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -23,12 +24,13 @@ interface NoticeProps {
 }
 
 export function Notice({ title, text, tone = 'warning', icon, children }: NoticeProps): ReactNode {
+  const { hasLargeText } = useScreenSize();
   const isAlert = tone === 'error';
   useAnnouncement(isAlert ? `${title}. ${text}` : null);
   return (
     <Card tone={tone}>
       <View accessible role={isAlert ? 'alert' : undefined} style={styles.row}>
-        <Icon icon={icon ?? (isAlert ? CircleAlert : Info)} color={tone} />
+        {!hasLargeText && <Icon icon={icon ?? (isAlert ? CircleAlert : Info)} color={tone} />}
         <View style={styles.texts}>
           <Text variant="rowStrong" color={tone}>
             {title}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from 'src/theme/metrics';
+import { useScreenSize } from 'src/theme/useScreenSize';
 import { createStyleHook } from 'src/theme/useTheme';
 
 import { PressableScale } from './PressableScale';
@@ -28,8 +29,10 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const { hasLargeText } = useScreenSize();
+  const columnCount = hasLargeText && options.length > 2 ? 1 : options.length;
   // Segments are equal until a label needs more width; then they wrap.
-  const minWidth = `${Math.floor(99 / options.length)}%` as const;
+  const minWidth = `${Math.floor(99 / columnCount)}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {

@@ -214,7 +214,7 @@ export const SECOND_TRIMESTER_WEEKS: WeekContent[] = [
     },
     summary: 'Skin with room to grow',
     babyText:
-      'Your baby is long and lean at this stage, with wrinkled skin that has yet to be filled out by fat. You may hear 24 weeks described as a milestone. From around this point, survival after a very early birth becomes possible with intensive care, though it is far from certain. The lungs and brain still have months of maturing ahead, and your midwife or doctor can talk through what that means.',
+      'Your baby is long and lean at this stage, with wrinkled skin that has yet to be filled out by fat. You may hear 24 weeks described as a milestone. From around this point, some babies who are born very early can survive with the help of intensive care. The lungs and brain still have months of maturing ahead, and your midwife or doctor can talk through what that means.',
     tips: [
       'If you haven’t felt your baby move by 24 weeks, call your midwife or doctor now instead of saving it for your next visit.',
       'A glucose test checks for gestational diabetes at 24 to 28 weeks. It is routine in the US, and offered in the UK if you have risk factors.',

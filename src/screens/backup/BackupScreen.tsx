@@ -1,7 +1,8 @@
 import Download from 'lucide-react-native/icons/download';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Button } from 'src/components/ui/Button';
 import { Notice } from 'src/components/ui/Notice';
@@ -45,12 +46,18 @@ export function BackupScreen(): ReactNode {
     message: 'It may not be a text file, or it may still be downloading. Nothing was changed.',
   });
 
+  // The error is at the end of the screen, which is out of view on a small phone.
+  const scrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (result?.error) scrollViewRef.current?.scrollToEnd();
+  }, [result]);
+
   return (
     <Screen header={<StackHeader title="Back up or restore" />}>
       {result?.backup ? (
         <RestorePreview backup={result.backup} onCancel={() => setResult(null)} />
       ) : (
-        <ScrollContent>
+        <ScrollContent ref={scrollViewRef}>
           {hasData && <BackupCard />}
           <TextCard
             title="Restore"

@@ -68,12 +68,12 @@ export function ContractionsScreen(): ReactNode {
         ) : (
           <CallNotice {...generalAdvice} />
         )}
+        {contractions.length > 0 && <LastHourCard contractions={contractions} />}
         <Card>
           <SectionLabel label="Always call right away if" />
           <BulletList items={ALWAYS_CALL_SIGNS} />
         </Card>
         <CorruptRecordNotice name="contractions" />
-        {contractions.length > 0 && <LastHourCard contractions={contractions} />}
       </EntryList>
       <BottomBar>
         <ContractionButton runningContraction={findRunningContraction(contractions)} />

@@ -18,6 +18,7 @@ import { DateField } from 'src/screens/shared/DateField';
 import { Screen } from 'src/screens/shared/Screen';
 import { ScrollContent } from 'src/screens/shared/ScrollContent';
 import { StackHeader } from 'src/screens/shared/StackHeader';
+import { useScreenSize } from 'src/theme/useScreenSize';
 
 import { getCompleteInput, getDefaultValues } from './datingForm';
 import { DatingResult } from './DatingResult';
@@ -30,6 +31,7 @@ export function DatingFormScreen({ route }: DatingFormScreenProps): ReactNode {
   const texts = DATING_METHOD_TEXTS[method];
   const navigation = useNavigation();
   const openHome = useOpenHome();
+  const { isShort } = useScreenSize();
   const { saveDates } = useActions();
   const pregnancy = useTrackedPregnancy();
   const currentDate = useStoreState(state => state.currentDate);
@@ -47,18 +49,20 @@ export function DatingFormScreen({ route }: DatingFormScreenProps): ReactNode {
     openHome();
   }
 
+  const result = validInput ? (
+    <DatingResult
+      dueDate={getPregnancyDates(validInput).dueDate}
+      previousDueDate={pregnancy?.dueDate}
+    />
+  ) : (
+    <ResultCard
+      caption={`${error ? 'Check' : 'Fill in'} the details above to see your week and due date.`}
+    />
+  );
+  // On a short screen, a pinned result would cover the fields.
   const footer = (
     <>
-      {validInput ? (
-        <DatingResult
-          dueDate={getPregnancyDates(validInput).dueDate}
-          previousDueDate={pregnancy?.dueDate}
-        />
-      ) : (
-        <ResultCard
-          caption={`${error ? 'Check' : 'Fill in'} the details above to see your week and due date.`}
-        />
-      )}
+      {!isShort && result}
       <Button label="Save" disabled={!validInput} onPress={handleSave} />
     </>
   );
@@ -75,6 +79,7 @@ export function DatingFormScreen({ route }: DatingFormScreenProps): ReactNode {
         />
         {method === 'lmp' && <CycleLengthField control={control} />}
         {method === 'ultrasound' && <ScanAgeFields control={control} />}
+        {isShort && result}
         {pregnancy && (
           <TextButton
             label="Use another method"

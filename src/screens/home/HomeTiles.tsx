@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
-import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
 
 import { Columns } from 'src/components/ui/Columns';
 import { ListGroup } from 'src/components/ui/ListGroup';
-import { ListRow } from 'src/components/ui/ListRow';
 import { findNextKeyDate, formatKeyDateWindow } from 'src/domain/keyDates';
 import type { Pregnancy } from 'src/domain/pregnancy';
 import type { PregnancyProgress } from 'src/domain/progress';
 import { useStoreState } from 'src/hooks/useAppStore';
 import { useDateFormatter } from 'src/hooks/useDateFormatter';
 import { useKeyDates } from 'src/hooks/useKeyDates';
+import { BirthRow } from 'src/screens/shared/BirthRow';
 import { ContractionTimerRow } from 'src/screens/shared/ContractionTimerRow';
 
 import { Tile } from './Tile';
@@ -32,15 +31,7 @@ export function HomeTiles({ pregnancy, progress }: HomeTilesProps): ReactNode {
       {progress.trimester === 3 && (
         <ListGroup>
           <ContractionTimerRow />
-          {progress.daysToGo <= 0 && (
-            <ListRow
-              icon={Sunrise}
-              tone="warning"
-              title="Baby is here"
-              subtitle="Add the birth date"
-              onPress={() => navigation.navigate('Birth')}
-            />
-          )}
+          {progress.daysToGo <= 0 && <BirthRow />}
         </ListGroup>
       )}
       {progress.age && (

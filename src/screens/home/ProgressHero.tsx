@@ -28,7 +28,7 @@ const NO_AGE_TITLE = 'Past your due date';
 
 function AgeSummary({ progress: { age, trimester } }: ProgressHeroProps): ReactNode {
   const styles = useStyles();
-  const { isNarrow } = useScreenSize();
+  const { isNarrow, hasLargeText } = useScreenSize();
   if (!age)
     return (
       <Text variant="title" color="onGradient" style={styles.noAgeTitle}>
@@ -38,18 +38,18 @@ function AgeSummary({ progress: { age, trimester } }: ProgressHeroProps): ReactN
   return (
     <View style={styles.age}>
       <View style={styles.badge}>
-        <Text variant="label" color="onGradient">
+        <Text variant="label" color="onGradient" maxFontSizeMultiplier={1.5}>
           {TRIMESTER_NAMES[trimester]}
         </Text>
       </View>
-      <Text variant={isNarrow ? 'displaySmall' : 'display'} color="onGradient">
+      <Text variant={isNarrow || hasLargeText ? 'displaySmall' : 'display'} color="onGradient">
         {formatAge(age)}
       </Text>
       <View style={styles.ageCaption}>
         <Text variant="caption" color="onGradient">
           {formatSpokenAge(age)}
         </Text>
-        <Icon icon={Info} color="onGradient" size={14} />
+        {!hasLargeText && <Icon icon={Info} color="onGradient" size={14} />}
       </View>
     </View>
   );
@@ -58,7 +58,7 @@ function AgeSummary({ progress: { age, trimester } }: ProgressHeroProps): ReactN
 export function ProgressHero({ progress }: ProgressHeroProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { isNarrow } = useScreenSize();
+  const { isNarrow, hasLargeText } = useScreenSize();
   const { age, trimester, percent } = progress;
   const dueDateText = useDateFormatter().formatDate(progress.dueDate);
   const countdownText = formatCountdown(progress.daysToGo);
@@ -78,7 +78,7 @@ export function ProgressHero({ progress }: ProgressHeroProps): ReactNode {
         <AgeSummary progress={progress} />
         <ProgressRing
           percent={percent}
-          size={isNarrow ? 84 : 104}
+          size={isNarrow || hasLargeText ? 84 : 104}
           color="onGradient"
           trackColor="gradientTrack"
         />
@@ -124,23 +124,22 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
   },
   top: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    rowGap: SPACING.md,
+    gap: SPACING.xs,
     paddingBottom: SPACING.lg,
     borderBottomWidth: 1,
     borderBottomColor: colors.gradientTrack,
   },
-  age: { maxWidth: '100%', alignItems: 'flex-start', gap: 2 },
+  age: { flex: 1, alignItems: 'flex-start', gap: 2 },
   dates: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   date: { minWidth: '46%', maxWidth: '100%' },
   noAgeTitle: { flex: 1 },
   badge: {
+    maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.tile,
     backgroundColor: colors.gradientShade,
   },
-  ageCaption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  ageCaption: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 }));

@@ -5,7 +5,8 @@ import moonImage from 'assets/illustrations/moon.webp';
 import { Button } from 'src/components/ui/Button';
 import { EmptyState } from 'src/components/ui/EmptyState';
 import { SegmentedControl, type SegmentOption } from 'src/components/ui/SegmentedControl';
-import { LAST_GUIDE_WEEK } from 'src/domain/progress';
+import type { PregnancyProgress } from 'src/domain/progress';
+import { TRIMESTER_NAMES } from 'src/domain/progressText';
 import { useHasPregnancyEnded, useProgress } from 'src/hooks/usePregnancy';
 import { Screen } from 'src/screens/shared/Screen';
 import { ScrollContent } from 'src/screens/shared/ScrollContent';
@@ -23,9 +24,9 @@ const VIEW_OPTIONS: SegmentOption<JourneyView>[] = [
   { value: 'keyDates', label: 'Key dates' },
 ];
 
-function formatOverline(currentWeek: number | null): string {
-  if (currentWeek === null) return 'The 40-week guide';
-  return currentWeek > LAST_GUIDE_WEEK ? `Week ${currentWeek}` : `Week ${currentWeek} of 40`;
+function formatOverline(progress: PregnancyProgress | null): string {
+  if (!progress?.age) return 'The 40-week guide';
+  return `Week ${progress.age.weeks} · ${TRIMESTER_NAMES[progress.trimester]}`;
 }
 
 function EndedJourney(): ReactNode {
@@ -50,7 +51,8 @@ function EndedJourney(): ReactNode {
 
 export function JourneyScreen({ route }: JourneyScreenProps): ReactNode {
   const navigation = useNavigation();
-  const currentWeek = useProgress()?.age?.weeks ?? null;
+  const progress = useProgress();
+  const currentWeek = progress?.age?.weeks ?? null;
   const hasPregnancyEnded = useHasPregnancyEnded();
   const { view } = route.params;
   if (hasPregnancyEnded) return <EndedJourney />;
@@ -65,14 +67,9 @@ export function JourneyScreen({ route }: JourneyScreenProps): ReactNode {
   );
   return (
     <Screen
-      header={<TabHeader overline={formatOverline(currentWeek)} title="Your journey" />}
+      header={<TabHeader overline={formatOverline(progress)} title="Your journey" />}
       toolbar={viewSwitch}>
-      {/* The key remounts the list, which scrolls a new current week into view. */}
-      {view === 'weeks' ? (
-        <WeekList key={currentWeek} currentWeek={currentWeek} />
-      ) : (
-        <KeyDatesView />
-      )}
+      {view === 'weeks' ? <WeekList currentWeek={currentWeek} /> : <KeyDatesView />}
     </Screen>
   );
 }

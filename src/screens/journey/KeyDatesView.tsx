@@ -7,6 +7,7 @@ import { SectionLabel } from 'src/components/ui/SectionLabel';
 import { SegmentedControl, type SegmentOption } from 'src/components/ui/SegmentedControl';
 import { FLU_VACCINE_NOTE } from 'src/content/keyDates';
 import type { CalendarDate } from 'src/domain/calendarDate';
+import type { ScheduledKeyDate } from 'src/domain/keyDates';
 import type { CareSchedule } from 'src/domain/settings';
 import { useActions } from 'src/hooks/useAppStore';
 import { useCareSchedule, useKeyDates } from 'src/hooks/useKeyDates';
@@ -25,6 +26,16 @@ const SCHEDULE_OPTIONS: SegmentOption<CareSchedule>[] = [
   { value: 'uk', label: 'Typical UK' },
 ];
 
+const SECTIONS = ['Now and next', 'Still available', 'Earlier'] as const;
+
+// A test with no end date would otherwise lead the timeline for the rest of the pregnancy.
+function getSection({ status, category, bound }: ScheduledKeyDate): (typeof SECTIONS)[number] {
+  if (status === 'past') return 'Earlier';
+  return status === 'open' && category === 'test' && bound === 'from'
+    ? 'Still available'
+    : 'Now and next';
+}
+
 function KeyDateSchedule({ lmpEquivalent }: KeyDateScheduleProps): ReactNode {
   const { updateSettings } = useActions();
   const schedule = useCareSchedule();
@@ -40,15 +51,14 @@ function KeyDateSchedule({ lmpEquivalent }: KeyDateScheduleProps): ReactNode {
           onChange={careSchedule => updateSettings({ careSchedule })}
         />
       </Card>
-      <KeyDateTimeline
-        label="Now and next"
-        keyDates={keyDates.filter(({ status }) => status !== 'past')}
-      />
+      {SECTIONS.map(section => (
+        <KeyDateTimeline
+          key={section}
+          label={section}
+          keyDates={keyDates.filter(keyDate => getSection(keyDate) === section)}
+        />
+      ))}
       <Notice tone="secondary" icon={Syringe} title="In flu season" text={FLU_VACCINE_NOTE} />
-      <KeyDateTimeline
-        label="Earlier"
-        keyDates={keyDates.filter(({ status }) => status === 'past')}
-      />
     </>
   );
 }

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionLabel } from 'src/components/ui/SectionLabel';
@@ -30,9 +31,15 @@ function getWeekStatus(week: number, currentWeek: number | null): WeekStatus {
 
 export function WeekList({ currentWeek }: WeekListProps): ReactNode {
   const paddingBottom = useBottomInset();
-  const firstVisibleWeek = clampGuideWeek((currentWeek ?? 0) - 1);
+  // A new current week remounts the list to scroll to it, once the list is on screen and can scroll.
+  const [scrolledWeek, setScrolledWeek] = useState(currentWeek);
+  const isFocused = useIsFocused();
+  if (isFocused && scrolledWeek !== currentWeek) setScrolledWeek(currentWeek);
+  const firstVisibleWeek = clampGuideWeek((scrolledWeek ?? 0) - 1);
+
   return (
     <FlashList
+      key={scrolledWeek}
       data={WEEKS}
       keyExtractor={content => String(content.week)}
       initialScrollIndex={firstVisibleWeek - 1}

@@ -17,18 +17,23 @@ import { useActions, useServices } from 'src/hooks/useAppStore';
 import { RADIUS, SPACING } from 'src/theme/metrics';
 import { createStyleHook } from 'src/theme/useTheme';
 
-const MIN_DIAMETER = 116;
+interface KickButtonProps {
+  /** Leaves room for an urgent prompt. */
+  isCompact: boolean;
+}
+
+const MIN_DIAMETER = 134;
 const MAX_DIAMETER = 280;
 /** The height that the rest of the counter screen takes, safe areas aside. */
 const RESERVED_HEIGHT = 512;
 
-export const KickButton = memo(function KickButton(): ReactNode {
+export const KickButton = memo(function KickButton({ isCompact }: KickButtonProps): ReactNode {
   const styles = useStyles();
   const { recordKick } = useActions();
   const { playHaptic, logError } = useServices();
   const insets = useSafeAreaInsets();
   const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
-  const diameter = clamp(freeHeight, MIN_DIAMETER, MAX_DIAMETER);
+  const diameter = isCompact ? MIN_DIAMETER : clamp(freeHeight, MIN_DIAMETER, MAX_DIAMETER);
 
   const rippleProgress = useSharedValue(1);
   const rippleStyle = useAnimatedStyle(() => ({
@@ -60,7 +65,7 @@ export const KickButton = memo(function KickButton(): ReactNode {
         </View>
       </PressableScale>
       <Text variant="caption" color="secondaryText" align="center">
-        Tap for each kick, roll or flutter, but not hiccups
+        Count kicks, rolls and flutters, not hiccups
       </Text>
     </View>
   );

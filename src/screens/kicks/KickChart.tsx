@@ -1,8 +1,10 @@
+import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from 'src/components/ui/Card';
 import { GradientFill } from 'src/components/ui/GradientFill';
+import { Icon } from 'src/components/ui/Icon';
 import { SectionLabel } from 'src/components/ui/SectionLabel';
 import { Text } from 'src/components/ui/Text';
 import type { DateFormatter } from 'src/domain/dateFormatter';
@@ -45,6 +47,7 @@ function Bar({ bar, maxMinutes }: BarProps): ReactNode {
         <Text variant="compact" color="secondaryText">
           {bar.kickCount}
         </Text>
+        <Icon icon={Footprints} color="secondaryText" size={14} />
       </View>
     );
   }
@@ -90,7 +93,7 @@ export function KickChart({ sessions }: KickChartProps): ReactNode {
       </View>
       {completeBars.length < bars.length && (
         <Text variant="caption" color="secondaryText">
-          Dashed: ended before 10, at the count shown.
+          Dashed: ended before 10, at the kicks shown.
         </Text>
       )}
     </Card>

@@ -69,21 +69,21 @@ export function KickCounter({ session }: KickCounterProps): ReactNode {
             accessible
             role="group"
             aria-label={formatCount(kicks.length, 'kick')}
-            style={styles.total}>
+            style={styles.count}>
             <Text variant="timer">{kicks.length}</Text>
             <Text variant="label" color="secondaryText">
               Kicks
             </Text>
           </View>
           <View style={styles.divider} />
-          <View accessible style={styles.total}>
+          <View accessible style={styles.timer}>
             <ElapsedTime startedAt={session.startedAt} />
             <Text variant="label" color="secondaryText">
               Elapsed
             </Text>
           </View>
         </Card>
-        <KickButton />
+        <KickButton isCompact={isUrgent} />
         <Columns>
           <Button
             label="Undo last"
@@ -103,6 +103,8 @@ export function KickCounter({ session }: KickCounterProps): ReactNode {
 
 const useStyles = createStyleHook(({ colors }) => ({
   totals: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: SPACING.md },
-  total: { flexGrow: 1, minWidth: '36%', alignItems: 'center' },
+  // The columns are equal until the timer needs more than half of the width.
+  count: { flex: 1, alignItems: 'center' },
+  timer: { minWidth: '50%', paddingHorizontal: SPACING.md, alignItems: 'center' },
   divider: { width: 1, marginVertical: SPACING.xs, backgroundColor: colors.border },
 }));

@@ -16,7 +16,9 @@ import {
   URGENT_SIGN_GROUPS,
   URGENT_SIGN_GROUPS_AFTER_PREGNANCY,
 } from 'src/content/warningSigns';
+import { useStoreState } from 'src/hooks/useAppStore';
 import { useHasPregnancyEnded } from 'src/hooks/usePregnancy';
+import { BottomBar } from 'src/screens/shared/BottomBar';
 import { CallButton } from 'src/screens/shared/CallButton';
 import { ContractionTimerRow } from 'src/screens/shared/ContractionTimerRow';
 import { Screen } from 'src/screens/shared/Screen';
@@ -36,7 +38,7 @@ function Instruction({ icon, tone, title, text, children }: InstructionProps): R
   return (
     <Card tone={tone} style={tone === 'error' && styles.emergency}>
       <View style={styles.titleRow}>
-        <Text role="heading" variant="heading" color={tone} style={styles.title}>
+        <Text role="heading" variant="heading" color={tone} style={styles.fill}>
           {title}
         </Text>
         <Icon icon={icon} color={tone} size={26} />
@@ -50,7 +52,10 @@ function Instruction({ icon, tone, title, text, children }: InstructionProps): R
 }
 
 export function WhenToCallScreen(): ReactNode {
+  const styles = useStyles();
   const hasEnded = useHasPregnancyEnded();
+  const hasContact = useStoreState(state => state.contact !== null);
+  const callButton = <CallButton tone="warning" isProminent />;
   const emergencySigns = hasEnded
     ? EMERGENCY_SIGNS
     : [...EMERGENCY_SIGNS, ...LABOR_EMERGENCY_SIGNS];
@@ -62,7 +67,7 @@ export function WhenToCallScreen(): ReactNode {
           icon={Siren}
           tone="error"
           title="Call your local emergency number now"
-          text="That is 911 in the US and 999 in the UK. Call for:">
+          text="For any of these. It is 911 in the US, 999 in the UK.">
           <BulletList items={emergencySigns} tone="error" />
         </Instruction>
         <Instruction
@@ -70,7 +75,7 @@ export function WhenToCallScreen(): ReactNode {
           tone="warning"
           title="Call your midwife or doctor now, day or night"
           text="Call for any sign below. This list is not complete, so call about anything else that worries you too.">
-          <CallButton tone="warning" isProminent />
+          {!hasContact && callButton}
           <Text variant="caption" color="warning">
             No answer, or no midwife or doctor yet? Go to an emergency room or call your emergency
             number. Say that you are or recently were pregnant.
@@ -86,6 +91,11 @@ export function WhenToCallScreen(): ReactNode {
           <ContractionTimerRow />
         </ListGroup>
       </ScrollContent>
+      {hasContact && (
+        <BottomBar>
+          <View style={styles.fill}>{callButton}</View>
+        </BottomBar>
+      )}
     </Screen>
   );
 }
@@ -93,5 +103,5 @@ export function WhenToCallScreen(): ReactNode {
 const useStyles = createStyleHook(({ colors }) => ({
   emergency: { borderWidth: 1, borderColor: colors.error },
   titleRow: { flexDirection: 'row', gap: SPACING.md },
-  title: { flex: 1 },
+  fill: { flex: 1 },
 }));

@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Moon from 'lucide-react-native/icons/moon';
-import Sunrise from 'lucide-react-native/icons/sunrise';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
 import { ListGroup } from 'src/components/ui/ListGroup';
 import { ListRow } from 'src/components/ui/ListRow';
 import { useActions, useServices, useStoreState } from 'src/hooks/useAppStore';
-import { useDateFormatter } from 'src/hooks/useDateFormatter';
+import { BirthRow } from 'src/screens/shared/BirthRow';
 
 export function TrackingSettings(): ReactNode {
   const navigation = useNavigation();
   const { resumeTracking } = useActions();
   const { dialogs } = useServices();
-  const { formatDate } = useDateFormatter();
   const pregnancy = useStoreState(state => state.pregnancy);
 
   // After a loss, a stray tap must not bring back the weeks and the countdown.
@@ -33,13 +31,7 @@ export function TrackingSettings(): ReactNode {
   if (!outcome) {
     return (
       <ListGroup label="Tracking">
-        <ListRow
-          icon={Sunrise}
-          tone="warning"
-          title="Baby is here"
-          subtitle="Add the birth date"
-          onPress={() => navigation.navigate('Birth')}
-        />
+        <BirthRow />
         <ListRow
           icon={Moon}
           tone="secondary"
@@ -52,15 +44,7 @@ export function TrackingSettings(): ReactNode {
   }
   return (
     <ListGroup label="Tracking">
-      {outcome.type === 'birth' && (
-        <ListRow
-          icon={Sunrise}
-          tone="warning"
-          title="Edit birth date"
-          subtitle={formatDate(outcome.birthDate)}
-          onPress={() => navigation.navigate('Birth')}
-        />
-      )}
+      {outcome.type === 'birth' && <BirthRow birthDate={outcome.birthDate} />}
       <ListRow
         icon={Undo2}
         tone="secondary"

@@ -28,7 +28,7 @@ export const CallNotice = memo(function CallNotice({
   const styles = useStyles();
   const navigation = useNavigation();
   const hasProminentButton = useStoreState(state => isUrgent && state.contact !== null);
-  const { isNarrow } = useScreenSize();
+  const { isNarrow, hasLargeText } = useScreenSize();
   const tone = isUrgent ? 'error' : 'warning';
   const callButton = <CallButton tone={tone} isProminent={hasProminentButton} />;
   return (
@@ -38,7 +38,7 @@ export const CallNotice = memo(function CallNotice({
         <View
           style={[
             styles.links,
-            hasProminentButton || isNarrow ? styles.centered : styles.indented,
+            hasProminentButton || isNarrow || hasLargeText ? styles.centered : styles.indented,
           ]}>
           {!hasProminentButton && callButton}
           <TextButton

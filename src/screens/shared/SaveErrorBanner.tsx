@@ -7,6 +7,7 @@ import { FieldError } from 'src/components/ui/FieldError';
 import { useActions, useStoreState } from 'src/hooks/useAppStore';
 import type { SaveError } from 'src/stores/types';
 import { PAGE_MARGIN, SPACING } from 'src/theme/metrics';
+import { useScreenSize } from 'src/theme/useScreenSize';
 
 const MESSAGES: Record<SaveError, string> = {
   writeFailed: 'Your latest changes couldn’t be saved.',
@@ -17,9 +18,10 @@ const MESSAGES: Record<SaveError, string> = {
 export function SaveErrorBanner(): ReactNode {
   const saveError = useStoreState(state => state.saveError);
   const { retrySave } = useActions();
+  const { hasLargeText } = useScreenSize();
   if (!saveError) return null;
   return (
-    <Card tone="error" style={styles.banner}>
+    <Card tone="error" style={[styles.banner, !hasLargeText && styles.row]}>
       <View style={styles.message}>
         <FieldError message={MESSAGES[saveError]} />
       </View>
@@ -29,13 +31,11 @@ export function SaveErrorBanner(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
     marginHorizontal: PAGE_MARGIN,
     marginVertical: SPACING.xs,
     paddingVertical: SPACING.sm,
-    paddingRight: SPACING.sm,
   },
-  message: { flex: 1 },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

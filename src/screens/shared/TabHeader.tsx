@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from 'src/components/ui/Text';
-import { PAGE_MARGIN, SPACING } from 'src/theme/metrics';
 import { useScreenSize } from 'src/theme/useScreenSize';
+
+import { headerStyles } from './headerStyles';
 
 interface TabHeaderProps {
   overline: string;
@@ -15,8 +16,8 @@ interface TabHeaderProps {
 export function TabHeader({ overline, title, children }: TabHeaderProps): ReactNode {
   const { isNarrow, hasLargeText } = useScreenSize();
   return (
-    <View style={styles.header}>
-      <View style={styles.titles}>
+    <View style={headerStyles.header}>
+      <View style={headerStyles.titles}>
         <Text variant="barSubtitle" color="secondaryText">
           {overline}
         </Text>
@@ -31,14 +32,3 @@ export function TabHeader({ overline, title, children }: TabHeaderProps): ReactN
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: PAGE_MARGIN,
-    paddingVertical: SPACING.sm,
-  },
-  titles: { flex: 1 },
-});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -22,7 +23,7 @@ interface WeekRowProps {
 const LABEL_SUFFIXES: Record<WeekStatus, string> = {
   past: '',
   current: ' · This week',
-  nearest: ' · Closest',
+  nearest: ' · Closest week',
   upcoming: '',
 };
 
@@ -57,7 +58,9 @@ export const WeekRow = memo(function WeekRow({ content, status }: WeekRowProps):
           {summary}
         </Text>
       </View>
-      {!isNarrow && !hasLargeText && <Icon icon={ChevronRight} color="secondaryText" />}
+      {!isNarrow && !hasLargeText && (
+        <Icon icon={isPast ? Check : ChevronRight} color="secondaryText" />
+      )}
     </PressableScale>
   );
 });

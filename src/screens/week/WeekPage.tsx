@@ -13,6 +13,11 @@ interface WeekPageProps {
   content: WeekContent;
 }
 
+/** Breaks text at the first sentence end after 130 characters, which is about three lines. */
+function addParagraphBreak(text: string): string {
+  return text.replace(/^(.{130,}?\.) (?=[A-Z])/, '$1\n\n');
+}
+
 export const WeekPage = memo(function WeekPage({ content }: WeekPageProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
 
@@ -28,7 +33,7 @@ export const WeekPage = memo(function WeekPage({ content }: WeekPageProps): Reac
         <Text role="heading" variant="heading">
           Baby this week
         </Text>
-        <Text variant="body">{content.babyText}</Text>
+        <Text variant="body">{addParagraphBreak(content.babyText)}</Text>
       </View>
       <View style={styles.section}>
         <Text role="heading" variant="heading">

@@ -66,5 +66,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.tile,
   },
-  currentCell: { backgroundColor: colors.surface },
+  currentCell: {
+    boxShadow: `inset 0 0 0 1px ${colors.primary}`,
+    backgroundColor: colors.primaryContainer,
+  },
 }));
