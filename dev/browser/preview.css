@@ -17,6 +17,13 @@ body {
     flex: none;
     width: 390px;
     height: min(844px, 100% - 24px);
+    box-sizing: border-box;
+    /* Stands in for the status bar. */
+    padding-top: 16px;
+    background: linear-gradient(
+      color-mix(in srgb, var(--backgroundGlow) 85%, var(--background)) 50%,
+      var(--background) 0
+    );
     overflow: hidden;
     border-radius: 28px;
     box-shadow: 0 16px 48px var(--primaryShadow);
