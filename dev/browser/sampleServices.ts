@@ -1,5 +1,5 @@
-import { SAMPLES } from 'dev/samples/samples';
 import { serializeRecords } from 'dev/samples/sampleRecords';
+import { SAMPLES } from 'dev/samples/samples';
 import type { KeyValueStorage, Services } from 'src/services/types';
 
 /** A sample lives in sessionStorage: it survives a reload and leaves the preview's own data alone. */
