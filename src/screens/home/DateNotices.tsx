@@ -18,7 +18,7 @@ export function DateNotices({ gestationalAgeDays, method }: DateNoticesProps): R
       {gestationalAgeDays < 0 && (
         <Notice
           title="Check your phone’s date"
-          text="It is set to a day before this pregnancy began. Your saved dates haven’t changed."
+          text="It is set to a date before this pregnancy began. Your saved dates haven’t changed."
         />
       )}
       {gestationalAgeDays >= POST_TERM_AGE_DAYS && (
