@@ -5,8 +5,7 @@ interface WarningSignGroup {
   isPregnancyOnly: boolean;
 }
 
-/** Reasons to call the local emergency number. */
-export const EMERGENCY_SIGNS = [
+const GENERAL_EMERGENCY_SIGNS = [
   'Heavy bleeding',
   'Chest pain',
   'Trouble breathing',
@@ -16,9 +15,14 @@ export const EMERGENCY_SIGNS = [
   'Feeling about to harm yourself or someone else',
 ];
 
-export const LABOR_EMERGENCY_SIGNS = [
-  'The cord showing, or felt in your vagina',
-  'A strong urge to push',
+const LABOR_EMERGENCY_SIGNS = ['The cord showing, or felt in your vagina', 'A strong urge to push'];
+
+/** Reasons to call the local emergency number. */
+export const EMERGENCY_SIGNS = [...GENERAL_EMERGENCY_SIGNS, ...LABOR_EMERGENCY_SIGNS];
+
+export const EMERGENCY_SIGNS_AFTER_PREGNANCY = [
+  ...GENERAL_EMERGENCY_SIGNS,
+  ...LABOR_EMERGENCY_SIGNS.map(sign => `${sign} (if you are pregnant)`),
 ];
 
 /** Reasons to call the midwife or doctor, in display order. */

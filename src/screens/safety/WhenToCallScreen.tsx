@@ -12,7 +12,7 @@ import { SectionLabel } from 'src/components/ui/SectionLabel';
 import { Text } from 'src/components/ui/Text';
 import {
   EMERGENCY_SIGNS,
-  LABOR_EMERGENCY_SIGNS,
+  EMERGENCY_SIGNS_AFTER_PREGNANCY,
   URGENT_SIGN_GROUPS,
   URGENT_SIGN_GROUPS_AFTER_PREGNANCY,
 } from 'src/content/warningSigns';
@@ -56,9 +56,7 @@ export function WhenToCallScreen(): ReactNode {
   const hasEnded = useHasPregnancyEnded();
   const hasContact = useStoreState(state => state.contact !== null);
   const callButton = <CallButton tone="warning" isProminent />;
-  const emergencySigns = hasEnded
-    ? EMERGENCY_SIGNS
-    : [...EMERGENCY_SIGNS, ...LABOR_EMERGENCY_SIGNS];
+  const emergencySigns = hasEnded ? EMERGENCY_SIGNS_AFTER_PREGNANCY : EMERGENCY_SIGNS;
   const groups = hasEnded ? URGENT_SIGN_GROUPS_AFTER_PREGNANCY : URGENT_SIGN_GROUPS;
   return (
     <Screen header={<StackHeader title="When to call" />}>

@@ -62,6 +62,11 @@ describe.each([
     expect(texts.map(text => text.props.children)).toEqual(EMERGENCIES_FIRST);
   });
 
+  it('lists the labor emergencies', () => {
+    expect(screen.getByText(/The cord showing/)).toBeOnTheScreen();
+    expect(screen.getByText(/A strong urge to push/)).toBeOnTheScreen();
+  });
+
   it('lists the urgent signs and says that the list is not complete', () => {
     expect(URGENT_SIGNS.filter(sign => !screen.queryByText(sign))).toEqual([]);
     expect(screen.getByText(/This list is not complete/)).toBeOnTheScreen();
