@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import type { ThemePreference } from 'src/domain/settings';
+import { resolveColorScheme } from 'src/theme/colors';
 import { ColorSchemeContext } from 'src/theme/useTheme';
 
 interface ThemeProviderProps {
@@ -13,7 +14,7 @@ interface ThemeProviderProps {
 
 export function ThemeProvider({ theme, children }: ThemeProviderProps): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = theme === 'system' ? systemScheme : theme;
+  const scheme = resolveColorScheme(theme, systemScheme);
   return (
     <ColorSchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

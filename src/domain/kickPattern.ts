@@ -3,12 +3,7 @@ import { daysInWeek, millisecondsInHour, millisecondsInMinute } from 'date-fns/c
 import type { CalendarDate } from './calendarDate';
 import { getSessionDurationMs, type FinishedKickSession } from './kicks';
 import { getLocalDate } from './localTime';
-import {
-  getAgeAtInstant,
-  isBeforePregnancy,
-  isInEndedPregnancy,
-  type Pregnancy,
-} from './pregnancy';
+import { getAgeAtInstant, isInEndedPregnancy, type Pregnancy } from './pregnancy';
 
 const TIMED_KICK_COUNT = 10;
 const COUNTING_WINDOW_MS = 2 * millisecondsInHour;
@@ -59,14 +54,12 @@ export function getSessionAdviceType(
   return isUnderTen ? 'underTen' : 'general';
 }
 
-/** Takes sessions newest first and returns bars oldest first, without earlier pregnancies. */
+/** Takes sessions newest first and returns bars oldest first. */
 export function getKickChartBars(
   sessions: FinishedKickSession[],
-  pregnancy: Pregnancy | null,
   timeZone: string,
 ): KickChartBar[] {
   return sessions
-    .filter(session => !pregnancy || !isBeforePregnancy(pregnancy, session.startedAt, timeZone))
     .map(session => {
       const timeToTenKicksMs = getTimeToTenKicksMs(session);
       const durationMs = timeToTenKicksMs ?? getSessionDurationMs(session);

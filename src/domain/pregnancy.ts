@@ -59,16 +59,22 @@ export function isInEndedPregnancy(pregnancy: Pregnancy, instant: Instant): bool
   return endedAt !== null && Date.parse(instant) < Date.parse(endedAt);
 }
 
-export function isBeforePregnancy(
-  pregnancy: Pregnancy,
-  instant: Instant,
-  timeZone: string,
-): boolean {
+function isBeforePregnancy(pregnancy: Pregnancy, instant: Instant, timeZone: string): boolean {
   const { previousPregnancyEndedAt, lmpEquivalent } = pregnancy;
   if (previousPregnancyEndedAt && Date.parse(instant) < Date.parse(previousPregnancyEndedAt)) {
     return true;
   }
   return getLocalDate(instant, timeZone) < lmpEquivalent;
+}
+
+/** Keeps every entry when no dates are set. Makes one Intl call per entry. */
+export function excludeEarlierPregnancies<Entry extends { startedAt: Instant }>(
+  entries: Entry[],
+  pregnancy: Pregnancy | null,
+  timeZone: string,
+): Entry[] {
+  if (!pregnancy) return entries;
+  return entries.filter(entry => !isBeforePregnancy(pregnancy, entry.startedAt, timeZone));
 }
 
 /** The age at instant; null unless instant falls in a tracked pregnancy. */

@@ -89,7 +89,7 @@ const AUTO_FINISHED_FOOTNOTE = html`
 export function renderKickSection(context: ReportContext): Html {
   const { records, timeZone } = context;
   const sessions = selectReportEntries(getFinishedSessions(records.kickSessions), context);
-  const bars = getKickChartBars(sessions, records.pregnancy, timeZone);
+  const bars = getKickChartBars(sessions, timeZone);
   const table = renderTable(sessions, {
     columns: getColumns(context),
     chunkSize: TABLE_CHUNK_SIZE,

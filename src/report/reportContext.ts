@@ -2,7 +2,7 @@ import { addCalendarDays, type CalendarDate } from 'src/domain/calendarDate';
 import { getDateFormatter, type DateFormatter } from 'src/domain/dateFormatter';
 import type { Instant } from 'src/domain/instant';
 import { getLocalDate, getStartOfLocalDay } from 'src/domain/localTime';
-import { isBeforePregnancy } from 'src/domain/pregnancy';
+import { excludeEarlierPregnancies } from 'src/domain/pregnancy';
 import type { Records } from 'src/domain/records';
 
 export const REPORT_DAY_COUNT = 14;
@@ -38,12 +38,10 @@ export function selectReportEntries<Entry extends { startedAt: Instant }>(
 ): Entry[] {
   const startMs = Date.parse(getStartOfLocalDay(startDate, timeZone));
   const endMs = Date.parse(getStartOfLocalDay(addCalendarDays(currentDate, 1), timeZone));
-  // Filtering by timestamp comes first, because isBeforePregnancy makes an Intl call per entry.
+  // Filtering by timestamp comes first, so that entries outside the range cause no Intl call.
   const entriesInRange = entries.filter(({ startedAt }) => {
     const startedAtMs = Date.parse(startedAt);
     return startedAtMs >= startMs && startedAtMs < endMs;
   });
-  return entriesInRange.filter(
-    ({ startedAt }) => !pregnancy || !isBeforePregnancy(pregnancy, startedAt, timeZone),
-  );
+  return excludeEarlierPregnancies(entriesInRange, pregnancy, timeZone);
 }

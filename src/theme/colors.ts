@@ -1,3 +1,5 @@
+import type { ThemePreference } from 'src/domain/settings';
+
 export type ColorScheme = 'light' | 'dark';
 
 const lightColors = {
@@ -68,6 +70,10 @@ const darkColors: Colors = {
 };
 
 export const COLORS: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };
+
+export function resolveColorScheme(theme: ThemePreference, systemScheme: ColorScheme): ColorScheme {
+  return theme === 'system' ? systemScheme : theme;
+}
 
 /** A foreground token that has a matching `${Tone}Container` background. */
 export type Tone = 'primary' | 'secondary' | 'tertiary' | 'warning' | 'error';

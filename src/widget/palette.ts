@@ -1,5 +1,5 @@
 import type { ThemePreference } from 'src/domain/settings';
-import { COLORS, type Colors, type ColorScheme } from 'src/theme/colors';
+import { COLORS, resolveColorScheme, type Colors, type ColorScheme } from 'src/theme/colors';
 
 /** Only the tokens that widgets use, because every iOS timeline entry stores a copy. */
 export type WidgetPalette = Pick<
@@ -22,7 +22,7 @@ export const MONOCHROME_PALETTE: WidgetPalette = {
 
 function getWidgetPalette(theme: ThemePreference, systemScheme: ColorScheme): WidgetPalette {
   const { background, border, primary, primaryContainer, secondaryText, text } =
-    COLORS[theme === 'system' ? systemScheme : theme];
+    COLORS[resolveColorScheme(theme, systemScheme)];
   return { background, border, primary, primaryContainer, secondaryText, text };
 }
 

@@ -10,6 +10,7 @@ import { Text } from 'src/components/ui/Text';
 import type { DateFormatter } from 'src/domain/dateFormatter';
 import { getKickChartBars, type KickChartBar } from 'src/domain/kickPattern';
 import type { FinishedKickSession } from 'src/domain/kicks';
+import { excludeEarlierPregnancies } from 'src/domain/pregnancy';
 import { formatCount } from 'src/domain/text';
 import { useStoreState } from 'src/hooks/useAppStore';
 import { useDateFormatter } from 'src/hooks/useDateFormatter';
@@ -66,7 +67,12 @@ export function KickChart({ sessions }: KickChartProps): ReactNode {
   const formatter = useDateFormatter();
   const pregnancy = useStoreState(state => state.pregnancy);
   const timeZone = useStoreState(state => state.timeZone);
-  const bars = getKickChartBars(sessions.slice(0, MAX_BAR_COUNT), pregnancy, timeZone);
+  const recentSessions = excludeEarlierPregnancies(
+    sessions.slice(0, MAX_BAR_COUNT),
+    pregnancy,
+    timeZone,
+  );
+  const bars = getKickChartBars(recentSessions, timeZone);
   if (bars.length === 0) return null;
 
   const completeBars = bars.filter(bar => bar.hasTenKicks);

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { buildFinishedSession } from 'dev/samples/sampleRecords';
 import {
   buildPregnancyAtAge,
   buildRunningRecords,
@@ -11,7 +10,6 @@ import {
 import { openKicks, openSummary, skipTime } from 'test/timerScreens';
 import { advanceTime, pressButton } from 'test/userActions';
 
-const YESTERDAY = '2026-04-30T09:00:00.000Z';
 const MOVEMENT_ADVICE = /Moving less, or differently\?|movements slow or change/;
 const LOW_COUNT_PROMPT = /Call your midwife or doctor now.*fewer than 10 movements in 2 hours/;
 const UNDER_TEN_ADVICE = /call if you feel fewer than 10 in 2 hours/;
@@ -126,17 +124,16 @@ describe('the advice for before 28 weeks', () => {
 describe('a past session under ten kicks', () => {
   it('prompts a call when it was left running until it finished by itself', async () => {
     await openKicks({
-      kickSessions: [{ ...buildFinishedSession(YESTERDAY, 3, 20), isAutoFinished: true }],
+      kickSessions: [buildYesterdaySession(3, 20, { isAutoFinished: true })],
     });
     await pressButton(/^Yesterday/);
     expect(screen.getByRole('alert')).toHaveTextContent(/call your midwife or doctor now/);
   });
 
   it('shows no urgent prompt after its pregnancy has ended', async () => {
-    const outcome = { type: 'stopped', recordedAt: '2026-05-01T08:00:00.000Z' };
     await openKicks({
-      pregnancy: buildPregnancyAtAge(30, 0, { outcome }),
-      kickSessions: [buildFinishedSession(YESTERDAY, 3, 130)],
+      pregnancy: buildPregnancyAtAge(30, 0, { outcome: STOPPED_OUTCOME }),
+      kickSessions: [buildYesterdaySession(3, 130)],
     });
     await pressButton(/^Yesterday/);
     expect(screen.getByText('If you are pregnant')).toBeOnTheScreen();
